@@ -1,0 +1,9 @@
+/** Lower-cases `text`, removes its accents and collapses its whitespace. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(/\s+/g, ' ')
+    .trim();
+}
