@@ -1,0 +1,45 @@
+"""The routes and their OpenAPI description. Building them needs no settings."""
+
+from importlib.metadata import version
+from typing import Any
+
+from fastapi import FastAPI
+from fastapi.routing import APIRoute
+from starlette.types import Lifespan
+
+from lindero import health
+from lindero.error_handlers import add_error_handlers
+from lindero.events.schemas import ServerEvent
+from lindero.schemas import ErrorResponse
+
+ROUTERS = (health.router,)
+
+
+def _get_operation_id(route: APIRoute) -> str:
+    return route.name
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    api = FastAPI(
+        title="Lindero",
+        version=version("lindero"),
+        lifespan=lifespan,
+        # The description is published as server/openapi.json, not served.
+        openapi_url=None,
+        generate_unique_id_function=_get_operation_id,
+        responses={"default": {"model": ErrorResponse, "description": "Error"}},
+    )
+    add_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+
+    # OpenAPI cannot describe a WebSocket, so its message is declared as a webhook.
+    @api.webhooks.post("server-event")
+    def receive_server_event(event: ServerEvent) -> None:
+        """Sent as a text message over the `/events` WebSocket."""
+
+    return api
+
+
+def build_openapi() -> dict[str, Any]:
+    return create_api().openapi()

@@ -1,0 +1,106 @@
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager
+
+import asyncpg
+from sqlalchemy import event
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import DBAPIError, DisconnectionError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.pool import ConnectionPoolEntry
+
+from lindero.errors import DatabaseUnavailableError
+from lindero.settings import DatabaseSettings
+
+CONNECT_TIMEOUT_SECONDS = 5
+POOL_TIMEOUT_SECONDS = 10
+STATEMENT_TIMEOUT_SECONDS = 60
+
+# Connection exception, insufficient resources and operator intervention.
+OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+
+
+def create_engine(settings: DatabaseSettings) -> AsyncEngine:
+    # asyncpg parses the URL itself, so libpq parameters such as sslmode work.
+    engine = create_async_engine(
+        "postgresql+asyncpg://",
+        connect_args={
+            "dsn": settings.database_url.get_secret_value(),
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "command_timeout": STATEMENT_TIMEOUT_SECONDS,
+        },
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        pool_timeout=POOL_TIMEOUT_SECONDS,
+        hide_parameters=True,
+    )
+    event.listen(engine.sync_engine, "checkout", _discard_closed_connection)
+    return engine
+
+
+def _discard_closed_connection(
+    _connection: DBAPIConnection, pool_entry: ConnectionPoolEntry, _proxy: object
+) -> None:
+    """Replaces a connection that the server closed, without the round trip of `pool_pre_ping`."""
+    connection: asyncpg.Connection = pool_entry.driver_connection
+    if connection.is_closed():
+        raise DisconnectionError
+
+
+def _is_outage(error: Exception) -> bool:
+    if isinstance(error, DBAPIError) and error.connection_invalidated:
+        return True
+    driver_error = error.orig if isinstance(error, DBAPIError) else error
+    sqlstate = getattr(driver_error, "sqlstate", None) or ""
+    return isinstance(error, OSError | PoolTimeoutError) or sqlstate[:2] in OUTAGE_SQLSTATE_CLASSES
+
+
+@contextmanager
+def _translate_outage() -> Iterator[None]:
+    try:
+        yield
+    except Exception as error:
+        if _is_outage(error):
+            raise DatabaseUnavailableError(
+                f"database is unavailable: {type(error).__name__}"
+            ) from error
+        raise
+
+
+class Database:
+    """Hands out short sessions. An outage surfaces as `DatabaseUnavailableError`."""
+
+    def __init__(self, engine: AsyncEngine) -> None:
+        self.engine = engine
+        self._create_session = async_sessionmaker(engine, expire_on_commit=False)
+        self._create_autocommit_session = async_sessionmaker(
+            engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
+        )
+
+    @asynccontextmanager
+    async def begin(self) -> AsyncIterator[AsyncSession]:
+        """Opens a transaction that commits on exit and rolls back on an exception."""
+        with _translate_outage():
+            async with self._create_session.begin() as session:
+                yield session
+
+    @asynccontextmanager
+    async def autocommit(self) -> AsyncIterator[AsyncSession]:
+        """Opens a session that commits each statement, saving the BEGIN and COMMIT round trips."""
+        with _translate_outage():
+            async with self._create_autocommit_session() as session:
+                yield session
+
+
+@asynccontextmanager
+async def open_database(settings: DatabaseSettings) -> AsyncIterator[Database]:
+    engine = create_engine(settings)
+    try:
+        yield Database(engine)
+    finally:
+        await engine.dispose()

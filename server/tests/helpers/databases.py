@@ -1,0 +1,45 @@
+import os
+import sys
+from contextlib import asynccontextmanager
+from pathlib import Path
+from uuid import uuid4
+
+import anyio
+import asyncpg
+from sqlalchemy import make_url
+
+SERVER_DIRECTORY = Path(__file__).parents[2]
+BASE_URL = make_url(os.environ.get("LINDERO_DATABASE_URL") or "postgresql:///lindero")
+
+
+def build_database_url(database_name):
+    return BASE_URL.set(database=database_name).render_as_string(hide_password=False)
+
+
+async def execute_admin_statement(statement):
+    connection = await asyncpg.connect(build_database_url("postgres"))
+    try:
+        await connection.execute(statement)
+    finally:
+        await connection.close()
+
+
+async def run_alembic(database_url, *arguments):
+    await anyio.run_process(
+        [sys.executable, "-m", "alembic", *arguments],
+        cwd=SERVER_DIRECTORY,
+        env={**os.environ, "LINDERO_DATABASE_URL": database_url},
+        stderr=None,
+    )
+
+
+@asynccontextmanager
+async def create_migrated_database():
+    """Yields the URL of a new database, and drops the database afterwards."""
+    database_name = f"lindero_test_{uuid4().hex}"
+    await execute_admin_statement(f"CREATE DATABASE {database_name}")
+    try:
+        await run_alembic(build_database_url(database_name), "upgrade", "head")
+        yield build_database_url(database_name)
+    finally:
+        await execute_admin_statement(f"DROP DATABASE {database_name} WITH (FORCE)")
