@@ -1,0 +1,103 @@
+import { applyOpacity, colors, mapColors, PARCEL_FILL_OPACITY, zoneColors } from '@/theme';
+import type { MapZone, Parcel, ParcelStatus, Position } from '@/types/api';
+import type { BaseMap, MapPolygon, PolygonStyle } from '@/types/map';
+
+/** Rings of [lon, lat]: the exterior, then its holes. */
+export type PolygonRings = Position[][];
+
+const Z_INDEXES = { outline: 1, zone: 2, saved: 3, casing: 4, selected: 5 };
+const NO_FILL = applyOpacity(mapColors.casing, 0);
+
+const OUTLINE_STYLES: Record<BaseMap, PolygonStyle> = {
+  street: {
+    strokeColor: applyOpacity(colors.textSecondary, 0.42),
+    strokeWidth: 1,
+    fillColor: applyOpacity(mapColors.neighborLine, 0.26),
+    zIndex: Z_INDEXES.outline,
+  },
+  satellite: {
+    strokeColor: applyOpacity(mapColors.casing, 0.9),
+    strokeWidth: 1.25,
+    // Darkens pale roofs and sand, on which a white line alone disappears.
+    fillColor: applyOpacity(colors.scrim, 0.14),
+    zIndex: Z_INDEXES.outline,
+  },
+};
+
+function hashRings(rings: PolygonRings): string {
+  let hash = 0;
+  for (const ring of rings) {
+    for (const [lon, lat] of ring) {
+      hash = Math.imul(hash, 16777619) ^ Math.round(lon * 1e7);
+      hash = Math.imul(hash, 16777619) ^ Math.round(lat * 1e7);
+    }
+  }
+  return `${rings[0]?.[0]?.join()}:${hash}`;
+}
+
+/** Builds one map polygon per distinct geometry; the Registry repeats shapes across its layers. */
+function buildPolygons(shapes: PolygonRings[], style: PolygonStyle): MapPolygon[] {
+  const styleKey = Object.values(style).join();
+  const ringsByKey = new Map(shapes.map((rings) => [`${styleKey}:${hashRings(rings)}`, rings]));
+  return Array.from(ringsByKey, ([key, rings]) => ({ key, rings, style }));
+}
+
+export function listPolygonParts(polygon: Parcel['polygon']): PolygonRings[] {
+  return polygon.type === 'Polygon' ? [polygon.coordinates] : polygon.coordinates;
+}
+
+export function getParcelColor(status: ParcelStatus): string {
+  return status === 'annulled' ? mapColors.annulled : mapColors.parcelLine;
+}
+
+function getParcelFill(status: ParcelStatus): string {
+  const color = status === 'annulled' ? mapColors.annulled : mapColors.parcelFill;
+  return applyOpacity(color, PARCEL_FILL_OPACITY);
+}
+
+export function buildOutlinePolygons(shapes: PolygonRings[], baseMap: BaseMap): MapPolygon[] {
+  return buildPolygons(shapes, OUTLINE_STYLES[baseMap]);
+}
+
+export function buildZonePolygons(zones: MapZone[], baseMap: BaseMap): MapPolygon[] {
+  const zoneTypes = new Set(zones.map((zone) => zone.zoneType));
+  return Array.from(zoneTypes).flatMap((zoneType) =>
+    buildPolygons(
+      zones.filter((zone) => zone.zoneType === zoneType).flatMap((zone) => zone.polygons),
+      {
+        strokeColor: zoneColors[zoneType],
+        strokeWidth: 1.5,
+        fillColor: applyOpacity(zoneColors[zoneType], baseMap === 'satellite' ? 0.38 : 0.2),
+        zIndex: Z_INDEXES.zone,
+      },
+    ),
+  );
+}
+
+export function buildSavedPolygons(shapes: PolygonRings[], status: ParcelStatus): MapPolygon[] {
+  return buildPolygons(shapes, {
+    strokeColor: getParcelColor(status),
+    strokeWidth: 2,
+    fillColor: getParcelFill(status),
+    zIndex: Z_INDEXES.saved,
+  });
+}
+
+/** Draws `parcel` as a colored line on a white casing, which is legible on both base maps. */
+export function buildParcelPolygons(parcel: Parcel): MapPolygon[] {
+  const shapes = listPolygonParts(parcel.polygon);
+  return [
+    ...buildPolygons(shapes, {
+      strokeColor: mapColors.casing,
+      strokeWidth: 6,
+      fillColor: getParcelFill(parcel.status),
+      zIndex: Z_INDEXES.casing,
+    }),
+    ...buildPolygons(shapes, {
+      strokeColor: getParcelColor(parcel.status),
+      strokeWidth: 3,
+      fillColor: NO_FILL,
+      zIndex: Z_INDEXES.selected,
+    }),
+  ];
+}
