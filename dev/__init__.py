@@ -1,0 +1,1 @@
+"""Development stand-ins and entry points. Production code never imports this package."""
