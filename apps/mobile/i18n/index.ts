@@ -4,6 +4,7 @@ import type { Language } from '@/types/api';
 
 import en from './en';
 import es from './es';
+import type { Locale } from './types';
 
 export const i18n = createInstance();
 
@@ -17,4 +18,8 @@ void i18n.init({
 
 export function getLanguage(): Language {
   return i18n.language === 'en' ? 'en' : 'es';
+}
+
+export function getLocale(language: Language = getLanguage()): Locale {
+  return { t: i18n.getFixedT(language), language };
 }

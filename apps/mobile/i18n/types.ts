@@ -1,4 +1,14 @@
+import type { TFunction } from 'i18next';
+
+import type { Language } from '@/types/api';
+
 import type es from './es';
+
+/** What a pure function needs to produce text in one language. */
+export interface Locale {
+  t: TFunction;
+  language: Language;
+}
 
 /** The keys of a Spanish section, with any string as each value. */
 export type Translation<Section> = {

@@ -1,1 +1,22 @@
-export default {} as const;
+export default {
+  title: 'Conoce cualquier parcela de República Dominicana',
+  subtitle: 'Área, linderos y riesgo ambiental, con un toque en el mapa.',
+  expiredTitle: 'Inicia sesión de nuevo',
+  expiredSubtitle: 'Tu sesión venció. Tus parcelas siguen en este teléfono.',
+  emailLabel: 'Correo electrónico',
+  emailPlaceholder: 'nombre@ejemplo.com',
+  multipleEmails: 'Hay más de un correo aquí. Deja solo el tuyo.',
+  sendCode: 'Enviar código',
+  notOfficial: 'App privada. No es un producto oficial del Estado.',
+  offline: 'Necesitas conexión para iniciar sesión',
+  rateLimited_one: 'Demasiados intentos. Vuelve a intentarlo en {{count}} minuto.',
+  rateLimited_other: 'Demasiados intentos. Vuelve a intentarlo en {{count}} minutos.',
+  codeTitle: 'Revisa tu correo',
+  codeSubtitle: 'Enviamos un código de 6 dígitos, válido por 10 minutos, a',
+  codeLabel: 'Código de 6 dígitos',
+  verify: 'Entrar',
+  resend: 'Reenviar código',
+  resendIn: 'Reenviar en {{seconds}} s',
+  resent: 'Te enviamos un código nuevo',
+  changeEmail: 'Cambiar correo',
+} as const;

@@ -1,1 +1,21 @@
-export default {} as const;
+export default {
+  network: 'No hay conexión. Revisa tu señal e inténtalo de nuevo.',
+  cancelled: 'Se canceló la solicitud.',
+  invalid_request: 'No pudimos procesar esos datos. Revísalos e inténtalo de nuevo.',
+  invalid_email: 'Escribe un correo válido, como nombre@ejemplo.com',
+  unauthorized: 'Tu sesión venció. Inicia sesión de nuevo.',
+  invalid_code: 'El código es incorrecto o ya venció.',
+  rate_limited: 'Demasiados intentos seguidos. Espera un momento e inténtalo de nuevo.',
+  email_delivery_failed: 'No pudimos enviar el correo. Revisa la dirección e inténtalo de nuevo.',
+  quota_exceeded: 'Usaste todas tus consultas de este mes.',
+  not_found: 'No encontramos lo que buscas.',
+  source_timeout: 'La fuente oficial no responde',
+  source_unavailable: 'La fuente oficial respondió con un error',
+  receipt_rejected: 'No pudimos verificar esta compra.',
+  link_not_allowed: 'No podemos abrir enlaces de ese sitio.',
+  link_unresolved: 'No pudimos abrir este enlace. Inténtalo de nuevo.',
+  payload_too_large: 'El envío es demasiado grande.',
+  invalid_attachment: 'Uno de los adjuntos no es una imagen válida.',
+  service_unavailable: 'Lindero no está disponible ahora. Inténtalo en unos minutos.',
+  internal_error: 'Algo salió mal. Inténtalo de nuevo.',
+} as const;

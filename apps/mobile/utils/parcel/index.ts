@@ -1,0 +1,4 @@
+export * from './identity';
+export * from './measurements';
+export * from './registry-fields';
+export * from './risk';
