@@ -1,1 +1,3 @@
-export default {} as const;
+export default {
+  diagramLabel: 'Diagrama de la parcela, con {{sideCount}} lados',
+} as const;

@@ -1,0 +1,7 @@
+export * from './corners';
+export * from './geometry';
+export * from './labels';
+export * from './layout';
+export * from './svg';
+export * from './symbols';
+export * from './viewport';
