@@ -25,7 +25,9 @@ async def apply_behavior(
     state.request_counts.update([service, layer])
     await asyncio.sleep(state.behavior.latency_seconds)
     # Clearing the fault releases the request, so a test can hold a loading state on screen.
-    while state.get_fault(service, layer) == "timeout" and not await request.is_disconnected():
+    while state.get_fault(service, layer) == "timeout":
+        if await request.is_disconnected():
+            break
         await asyncio.sleep(_POLL_INTERVAL_SECONDS)
 
     match state.get_fault(service, layer):
