@@ -1,0 +1,28 @@
+import { useCallback } from 'react';
+
+import { showToast } from '@/components/ui';
+import { useParcelsStore } from '@/stores/parcels.store';
+import type { HistoryEntry, SavedEntry } from '@/types/snapshot';
+
+import { useLocale } from './useLocale';
+
+/** Returns a function that removes an entry from its list and offers to undo that. */
+export function useRemoveEntry(): (entry: HistoryEntry | SavedEntry) => Promise<boolean> {
+  const { t } = useLocale();
+
+  return useCallback(
+    async (entry) => {
+      const { removeEntry, restoreEntry } = useParcelsStore.getState();
+      const listName = 'savedAt' in entry ? 'saved' : 'history';
+      const isRemoved = await removeEntry(listName, entry.parcel.id);
+      if (isRemoved) {
+        showToast({
+          message: t(`parcels.${listName}.removed`),
+          action: { label: t('parcels.undo'), onPress: () => void restoreEntry(entry) },
+        });
+      }
+      return isRemoved;
+    },
+    [t],
+  );
+}
