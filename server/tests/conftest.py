@@ -42,6 +42,7 @@ def settings(database_url):
     return Settings(
         database_url=database_url,
         jwt_secret="test-secret-with-at-least-32-characters",
+        registry_wfs_url="http://registry.test/ows",
         smtp_host="127.0.0.1",
         smtp_security="none",
         smtp_sender="Lindero <no-reply@example.com>",

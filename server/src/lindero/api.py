@@ -7,12 +7,24 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from starlette.types import Lifespan
 
-from lindero import health
+from lindero.auth.router import router as auth_router
+from lindero.entitlements.router import router as entitlements_router
 from lindero.error_handlers import add_error_handlers
+from lindero.events.router import router as events_router
 from lindero.events.schemas import ServerEvent
+from lindero.health import router as health_router
+from lindero.links.router import router as links_router
 from lindero.schemas import ErrorResponse
+from lindero.support.router import router as support_router
 
-ROUTERS = (health.router,)
+ROUTERS = (
+    auth_router,
+    entitlements_router,
+    links_router,
+    support_router,
+    events_router,
+    health_router,
+)
 
 
 def _get_operation_id(route: APIRoute) -> str:

@@ -6,6 +6,7 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import IntegrityError
 from starlette.exceptions import HTTPException
 
 from lindero.errors import ErrorCode, LinderoError, RateLimitedError
@@ -73,7 +74,16 @@ async def handle_http_exception(_request: Request, error: HTTPException) -> JSON
     return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
 
+async def handle_integrity_error(_request: Request, error: IntegrityError) -> JSONResponse:
+    """Answers a request whose account was deleted after the request had been authenticated."""
+    constraint_name = getattr(error.driver_exception, "constraint_name", None) or ""
+    if not constraint_name.endswith("_user_id_users"):
+        raise error
+    return build_error_response(ErrorCode.UNAUTHORIZED, "account has been deleted")
+
+
 def add_error_handlers(app: FastAPI) -> None:
     app.exception_handler(LinderoError)(handle_lindero_error)
     app.exception_handler(RequestValidationError)(handle_validation_error)
     app.exception_handler(HTTPException)(handle_http_exception)
+    app.exception_handler(IntegrityError)(handle_integrity_error)

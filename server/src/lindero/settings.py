@@ -1,8 +1,10 @@
 from email.utils import parseaddr
-from typing import Annotated, Literal, Self
+from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, PositiveInt, SecretStr, model_validator
+from pydantic import AfterValidator, Field, PositiveInt, SecretStr, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
+
+from lindero.sources.settings import SourceSettings
 
 MIN_SECRET_LENGTH = 32
 
@@ -34,14 +36,14 @@ class DatabaseSettings(BaseSettings):
     database_pool_size: PositiveInt = 10
 
 
-class Settings(DatabaseSettings):
+class Settings(DatabaseSettings, SourceSettings):
     jwt_secret: SecretStr = Field(min_length=MIN_SECRET_LENGTH)
 
     smtp_host: str
     smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
-    smtp_password: SecretStr | None = None
+    smtp_password: SecretStr | None = Field(default=None, validate_default=True)
     smtp_sender: Mailbox
     support_email: Mailbox | None = None
 
@@ -51,8 +53,11 @@ class Settings(DatabaseSettings):
 
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
-    @model_validator(mode="after")
-    def validate_smtp_credentials(self) -> Self:
-        if (self.smtp_username is None) != (self.smtp_password is None):
+    @field_validator("smtp_password")
+    @classmethod
+    def validate_smtp_password(
+        cls, password: SecretStr | None, validation: ValidationInfo
+    ) -> SecretStr | None:
+        if (password is None) != (validation.data.get("smtp_username") is None):
             raise ValueError("smtp_username and smtp_password must be set together")
-        return self
+        return password
