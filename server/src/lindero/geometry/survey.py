@@ -22,7 +22,9 @@ def _list_sides(ring: RingCoordinates) -> list[tuple[Position, Position]]:
 
 
 def _is_clockwise(ring: RingCoordinates) -> bool:
-    return sum((x2 - x1) * (y1 + y2 - 2 * ring[0][1]) for (x1, y1), (x2, y2) in _list_sides(ring)) > 0
+    return (
+        sum((x2 - x1) * (y1 + y2 - 2 * ring[0][1]) for (x1, y1), (x2, y2) in _list_sides(ring)) > 0
+    )
 
 
 def _get_north_first_key(position: Position) -> Position:
