@@ -1,5 +1,9 @@
 import type { ComponentType } from 'react';
 
+import type { BillingService } from './billing';
+import type { MapViewProps } from './map';
+import type { CreateFormFile } from './upload';
+
 export interface SecureStorage {
   /** `key` may contain letters, digits, ".", "-" and "_". */
   getItem(key: string): Promise<string | null>;
@@ -74,6 +78,9 @@ export interface Services {
   files: FileStore;
   printer: Printer;
   sharing: Sharing;
+  billing: BillingService;
+  createFormFile: CreateFormFile;
+  MapView: ComponentType<MapViewProps>;
   PdfView: ComponentType<PdfViewProps>;
   useIncomingText: () => IncomingText;
 }

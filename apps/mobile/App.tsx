@@ -1,0 +1,15 @@
+import { ExpoRoot } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { ServicesProvider } from './providers/ServicesProvider';
+import type { Services } from './types/services';
+
+const routes = require.context('./app');
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <ServicesProvider services={services}>
+      <ExpoRoot context={routes} />
+    </ServicesProvider>
+  );
+}
