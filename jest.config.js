@@ -21,9 +21,17 @@ const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/apps/mobile/**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['/node_modules/', '<rootDir>/apps/mobile/utils/'],
+  setupFilesAfterEnv: ['<rootDir>/apps/mobile/testing/setup.ts'],
+  resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    ...shared.moduleNameMapper,
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
+  },
 });
 
 module.exports = {
+  // The first screen test of a run compiles every route.
+  testTimeout: 120_000,
   projects: [
     {
       ...shared,

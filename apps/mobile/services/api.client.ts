@@ -4,6 +4,13 @@ import type { ErrorCode } from '@/types/api';
 
 import { getServices } from './registry';
 
+declare module 'axios' {
+  interface InternalAxiosRequestConfig {
+    /** The user whose session token the request carries. */
+    userId?: string;
+  }
+}
+
 // Longer than the server's 15 s deadline, so that a slow source arrives as `source_timeout`.
 const REQUEST_TIMEOUT_MS = 25_000;
 
@@ -38,6 +45,7 @@ function convertToApiError(error: AxiosError<ErrorBody>): ApiError {
 
 interface SessionHandlers {
   getToken(): string | null;
+  getUserId(): string | undefined;
   onTokenRejected(): void;
   onReachabilityChange(isReachable: boolean): void;
 }
@@ -60,7 +68,10 @@ apiClient.interceptors.request.use(
   (config) => {
     config.baseURL = getServices().apiUrl;
     const token = sessionHandlers?.getToken();
-    if (token) config.headers.set(buildAuthorizationHeader(token), false);
+    if (token && !config.headers.has('Authorization')) {
+      config.headers.set(buildAuthorizationHeader(token));
+      config.userId = sessionHandlers?.getUserId();
+    }
     return config;
   },
   null,
@@ -70,6 +81,10 @@ apiClient.interceptors.request.use(
 apiClient.interceptors.response.use(
   (response) => {
     sessionHandlers?.onReachabilityChange(true);
+    // No caller may record one account's response under the next account.
+    if (response.config.userId && response.config.userId !== sessionHandlers?.getUserId()) {
+      throw new ApiError('cancelled', `user changed during url=${response.config.url}`);
+    }
     return response;
   },
   (error: AxiosError<ErrorBody>) => {

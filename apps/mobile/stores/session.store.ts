@@ -125,6 +125,7 @@ export function onUserChange(
 
 setSessionHandlers({
   getToken: () => useSessionStore.getState().token,
+  getUserId: () => useSessionStore.getState().account?.id,
   onTokenRejected: expireSession,
   onReachabilityChange: (isReachable) => useConnectionStore.setState({ isOffline: !isReachable }),
 });
