@@ -2,6 +2,7 @@
 import { networkInterfaces } from 'node:os';
 
 import { findSignInCode, type MailMessage } from './mail-sink';
+import { PORTAL_LOGIN } from './portal-login';
 import { assertServerPackagesInstalled, exitWithError } from './stack/commands';
 import { prepareDatabase } from './stack/database';
 import { assertPortsFree } from './stack/listen';
@@ -44,6 +45,7 @@ function printUrls(lanHost: string): void {
   API                ${buildUrl(DEV_PORTS.api, lanHost)}
 
   Sign in with any e-mail address; its code is printed here.
+  Jurisdiction login: ${PORTAL_LOGIN.username} / ${PORTAL_LOGIN.password}
 `);
 }
 

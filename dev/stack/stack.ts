@@ -1,9 +1,12 @@
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 import waitOn from 'wait-on';
 
+import { createPortal } from '../../test/portal/server';
 import { startMailSink, type MailMessage } from '../mail-sink';
+import { PORTAL_LOGIN } from '../portal-login';
 import { startPrintServer } from '../print-server';
 import { PROJECT_DIRECTORY, runCommand, VENV_BIN_DIRECTORY } from './commands';
+import { listen } from './listen';
 import { LOOPBACK_HOST, type Ports } from './ports';
 import type { Environment } from './settings';
 
@@ -48,6 +51,7 @@ export async function runStack(options: StackOptions): Promise<void> {
   const { ports, serverEnvironment, extraCommands = [] } = options;
   await startMailSink(ports, options.onMail);
   await startPrintServer(ports.print);
+  await listen(createPortal(PORTAL_LOGIN), ports.portal, options.listenHost);
 
   const worker = {
     name: 'worker',
