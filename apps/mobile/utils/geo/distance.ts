@@ -1,7 +1,7 @@
 import type { LatLon, Position } from '@/types/api';
 
 // Lengths of one degree on the WGS84 ellipsoid, accurate to 0.05% at Dominican latitudes.
-const METERS_PER_LATITUDE_DEGREE = 110_690;
+export const METERS_PER_LATITUDE_DEGREE = 110_690;
 const METERS_PER_EQUATORIAL_DEGREE = 111_358;
 
 /** Returns a function from `[lon, lat]` to `[east, north]` offsets from `origin`, in meters. */
