@@ -1,7 +1,6 @@
 from contextlib import AsyncExitStack
 from functools import partial
 
-import httpx
 import pytest
 from hypothesis import settings as hypothesis_settings
 
@@ -9,7 +8,9 @@ from lindero.app import create_app
 from lindero.database import open_database
 from lindero.models import Base
 from lindero.settings import DatabaseSettings, Settings
+from tests.helpers.clients import create_client
 from tests.helpers.databases import create_migrated_database
+from tests.helpers.smtp import FakeSmtpServer
 from tests.helpers.users import create_signed_in_user
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
@@ -38,12 +39,19 @@ async def database(shared_database):
 
 
 @pytest.fixture
-def settings(database_url):
+async def smtp_server():
+    async with FakeSmtpServer() as server:
+        yield server
+
+
+@pytest.fixture
+def settings(database_url, smtp_server):
     return Settings(
         database_url=database_url,
         jwt_secret="test-secret-with-at-least-32-characters",
         registry_wfs_url="http://registry.test/ows",
         smtp_host="127.0.0.1",
+        smtp_port=smtp_server.port,
         smtp_security="none",
         smtp_sender="Lindero <no-reply@example.com>",
     )
@@ -68,10 +76,8 @@ async def app(start_app, settings):
 
 
 @pytest.fixture
-async def anonymous_client(app):
-    transport = httpx.ASGITransport(app)
-    async with httpx.AsyncClient(transport=transport, base_url="http://api.test") as client:
-        yield client
+def anonymous_client(app):
+    return create_client(app)
 
 
 @pytest.fixture
@@ -85,9 +91,6 @@ async def user(create_user):
 
 
 @pytest.fixture
-async def client(app, user):
+def client(app, user):
     """A client that is signed in as `user`, who is on the Free plan."""
-    async with httpx.AsyncClient(
-        transport=httpx.ASGITransport(app), base_url="http://api.test", headers=user.headers
-    ) as client:
-        yield client
+    return create_client(app, user)

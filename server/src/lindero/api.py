@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from fastapi.routing import APIRoute
 from starlette.types import Lifespan
 
+from lindero.accounts.router import router as accounts_router
 from lindero.auth.router import router as auth_router
 from lindero.entitlements.router import router as entitlements_router
 from lindero.error_handlers import add_error_handlers
@@ -19,6 +20,7 @@ from lindero.support.router import router as support_router
 
 ROUTERS = (
     auth_router,
+    accounts_router,
     entitlements_router,
     links_router,
     support_router,

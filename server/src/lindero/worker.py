@@ -5,6 +5,7 @@ import signal
 from collections.abc import Coroutine
 from datetime import UTC, timedelta
 from functools import partial
+from typing import Any
 
 import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
@@ -26,7 +27,7 @@ TICKET_INTERVAL = timedelta(seconds=5)
 EXPIRY_INTERVAL = timedelta(minutes=1)
 CLEANUP_INTERVAL = timedelta(minutes=10)
 
-Job = partial[Coroutine[None, None, object]]
+Job = partial[Coroutine[Any, Any, Any]]
 
 
 def list_jobs(database: Database, settings: Settings) -> list[tuple[Job, timedelta]]:

@@ -6,7 +6,7 @@ from uuid import uuid4
 
 import anyio
 import asyncpg
-from sqlalchemy import make_url
+from sqlalchemy import func, make_url, select
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 BASE_URL = make_url(os.environ.get("LINDERO_DATABASE_URL") or "postgresql:///lindero")
@@ -43,3 +43,8 @@ async def create_migrated_database():
         yield build_database_url(database_name)
     finally:
         await execute_admin_statement(f"DROP DATABASE {database_name} WITH (FORCE)")
+
+
+async def count_rows(database, model):
+    async with database.autocommit() as session:
+        return await session.scalar(select(func.count()).select_from(model))
