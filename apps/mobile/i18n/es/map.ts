@@ -1,1 +1,37 @@
-export default {} as const;
+export default {
+  searchPlace: 'Buscar un lugar',
+  quota: {
+    remaining_one: 'Queda {{count}} de {{limit}}',
+    remaining_other: 'Quedan {{count}} de {{limit}}',
+    unlimited: 'Sin límite',
+    hint: 'Consultas de este mes. Abre los planes.',
+    exhaustedTitle: 'Usaste tus consultas del mes',
+    exhaustedMessage: 'Se renuevan el {{date}}. Tus parcelas siguen disponibles.',
+    viewPlans: 'Ver planes',
+  },
+  hint: {
+    farTitle: 'Toca el mapa para acercarte',
+    title: 'Toca una parcela',
+    message: 'Solo cuenta si encontramos una nueva.',
+  },
+  locate: '¿En qué parcela estoy?',
+  savedParcel: 'Parcela guardada: {{name}}',
+  layers: {
+    title: 'Capas del mapa',
+    baseMap: 'Mapa base',
+    street: 'Calles',
+    satellite: 'Satélite',
+    outlines: 'Linderos',
+    outlinesHelp: 'Aparecen al acercarte. No usan consultas.',
+    zones: 'Zonas ambientales',
+    zonesHelp: 'Protegidas, de amortiguamiento e inundables.',
+    legend: 'Leyenda de zonas',
+  },
+  outlineStatus: {
+    loading: 'Cargando linderos…',
+    too_far: 'Acércate para ver los linderos',
+    partial: 'Acércate para ver todos los linderos',
+    failed: 'Linderos no disponibles',
+  },
+  zoneStatus: { loading: 'Cargando zonas…', failed: 'Zonas no disponibles' },
+} as const;

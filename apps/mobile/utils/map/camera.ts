@@ -1,4 +1,4 @@
-import type { GeoBounds, LatLon, Position } from '@/types/api';
+import type { GeoBounds, LatLon } from '@/types/api';
 import type { MapCamera, MapPadding, MapViewport, Size } from '@/types/map';
 
 export const MIN_ZOOM = 6;
@@ -7,10 +7,15 @@ export const MAX_ZOOM = 21;
 export const MIN_PARCEL_ZOOM = 17;
 /** The zoom at which the map shows a single point among its parcels. */
 export const PARCEL_ZOOM = 18;
+/** The zoom at which the map shows a point at sea together with the nearest coast. */
+export const REGION_ZOOM = 8;
+/** A town fills the view here, and a large parcel is recognizable by its shape. */
+export const TOWN_ZOOM = 14;
 
 export const COUNTRY_BOUNDS: GeoBounds = { west: -72.01, south: 17.47, east: -68.32, north: 19.94 };
 
 const MAX_FIT_ZOOM = 20;
+const FRAME_SIZE: Size = { width: 240, height: 240 };
 const WORLD_SIZE_POINTS = 256;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -34,17 +39,6 @@ function computeCenter({ west, south, east, north }: GeoBounds): LatLon {
   };
 }
 
-export function computeBounds(positions: Position[]): GeoBounds {
-  const bounds = { west: Infinity, south: Infinity, east: -Infinity, north: -Infinity };
-  for (const [lon, lat] of positions) {
-    bounds.west = Math.min(bounds.west, lon);
-    bounds.south = Math.min(bounds.south, lat);
-    bounds.east = Math.max(bounds.east, lon);
-    bounds.north = Math.max(bounds.north, lat);
-  }
-  return bounds;
-}
-
 /** Returns the closest camera that shows all of `bounds` in an area of `size`. */
 export function fitCamera(bounds: GeoBounds, size: Size): MapCamera {
   const zoom = Math.min(
@@ -53,6 +47,12 @@ export function fitCamera(bounds: GeoBounds, size: Size): MapCamera {
     MAX_FIT_ZOOM,
   );
   return { center: computeCenter(bounds), zoom: Math.max(zoom, MIN_ZOOM) };
+}
+
+/** Returns a camera that shows `bounds` with its surroundings on the smallest phone. */
+export function frameBounds(bounds: GeoBounds): MapCamera {
+  const { center, zoom } = fitCamera(bounds, FRAME_SIZE);
+  return { center, zoom: Math.min(zoom, PARCEL_ZOOM) };
 }
 
 /** Derives the camera and the full view from `paddedBounds`, in a map that is `width` wide. */

@@ -1,12 +1,12 @@
 import { applyOpacity, colors, mapColors, PARCEL_FILL_OPACITY, zoneColors } from '@/theme';
-import type { MapZone, Parcel, ParcelStatus, Position } from '@/types/api';
+import type { MapZone, Parcel, ParcelStatus } from '@/types/api';
 import type { BaseMap, MapPolygon, PolygonStyle } from '@/types/map';
 
-/** Rings of [lon, lat]: the exterior, then its holes. */
-export type PolygonRings = Position[][];
+import { listPolygonParts, type PolygonRings } from './shapes';
 
-const Z_INDEXES = { outline: 1, zone: 2, saved: 3, casing: 4, selected: 5 };
+const Z_INDEXES = { outline: 1, zone: 2, saved: 3, casing: 4, selected: 5, accuracy: 6 };
 const NO_FILL = applyOpacity(mapColors.casing, 0);
+export const ZONE_FILL_OPACITIES: Record<BaseMap, number> = { street: 0.2, satellite: 0.38 };
 
 const OUTLINE_STYLES: Record<BaseMap, PolygonStyle> = {
   street: {
@@ -35,15 +35,14 @@ function hashRings(rings: PolygonRings): string {
   return `${rings[0]?.[0]?.join()}:${hash}`;
 }
 
-/** Builds one map polygon per distinct geometry; the Registry repeats shapes across its layers. */
 function buildPolygons(shapes: PolygonRings[], style: PolygonStyle): MapPolygon[] {
   const styleKey = Object.values(style).join();
-  const ringsByKey = new Map(shapes.map((rings) => [`${styleKey}:${hashRings(rings)}`, rings]));
-  return Array.from(ringsByKey, ([key, rings]) => ({ key, rings, style }));
+  return shapes.map((rings) => ({ key: `${styleKey}:${hashRings(rings)}`, rings, style }));
 }
 
-export function listPolygonParts(polygon: Parcel['polygon']): PolygonRings[] {
-  return polygon.type === 'Polygon' ? [polygon.coordinates] : polygon.coordinates;
+/** Keeps one polygon per key: the Registry repeats shapes across its layers. */
+function removeDuplicates(polygons: MapPolygon[]): MapPolygon[] {
+  return [...new Map(polygons.map((polygon) => [polygon.key, polygon])).values()];
 }
 
 export function getParcelColor(status: ParcelStatus): string {
@@ -56,31 +55,35 @@ function getParcelFill(status: ParcelStatus): string {
 }
 
 export function buildOutlinePolygons(shapes: PolygonRings[], baseMap: BaseMap): MapPolygon[] {
-  return buildPolygons(shapes, OUTLINE_STYLES[baseMap]);
+  return removeDuplicates(buildPolygons(shapes, OUTLINE_STYLES[baseMap]));
 }
 
 export function buildZonePolygons(zones: MapZone[], baseMap: BaseMap): MapPolygon[] {
-  const zoneTypes = new Set(zones.map((zone) => zone.zoneType));
-  return Array.from(zoneTypes).flatMap((zoneType) =>
-    buildPolygons(
-      zones.filter((zone) => zone.zoneType === zoneType).flatMap((zone) => zone.polygons),
-      {
+  return removeDuplicates(
+    zones.flatMap(({ zoneType, polygons }) =>
+      buildPolygons(polygons, {
         strokeColor: zoneColors[zoneType],
         strokeWidth: 1.5,
-        fillColor: applyOpacity(zoneColors[zoneType], baseMap === 'satellite' ? 0.38 : 0.2),
+        fillColor: applyOpacity(zoneColors[zoneType], ZONE_FILL_OPACITIES[baseMap]),
         zIndex: Z_INDEXES.zone,
-      },
+      }),
     ),
   );
 }
 
-export function buildSavedPolygons(shapes: PolygonRings[], status: ParcelStatus): MapPolygon[] {
-  return buildPolygons(shapes, {
-    strokeColor: getParcelColor(status),
-    strokeWidth: 2,
-    fillColor: getParcelFill(status),
-    zIndex: Z_INDEXES.saved,
-  });
+export function buildSavedPolygons(
+  parcels: { status: ParcelStatus; shapes: PolygonRings[] }[],
+): MapPolygon[] {
+  return removeDuplicates(
+    parcels.flatMap(({ status, shapes }) =>
+      buildPolygons(shapes, {
+        strokeColor: getParcelColor(status),
+        strokeWidth: 2,
+        fillColor: getParcelFill(status),
+        zIndex: Z_INDEXES.saved,
+      }),
+    ),
+  );
 }
 
 /** Draws `parcel` as a colored line on a white casing, which is legible on both base maps. */
@@ -100,4 +103,13 @@ export function buildParcelPolygons(parcel: Parcel): MapPolygon[] {
       zIndex: Z_INDEXES.selected,
     }),
   ];
+}
+
+export function buildAccuracyPolygons(circle: PolygonRings): MapPolygon[] {
+  return buildPolygons([circle], {
+    strokeColor: applyOpacity(mapColors.location, 0.6),
+    strokeWidth: 1,
+    fillColor: applyOpacity(mapColors.location, 0.16),
+    zIndex: Z_INDEXES.accuracy,
+  });
 }
