@@ -44,12 +44,12 @@ export default {
     unavailable: 'Risk unavailable',
     unavailableHelp:
       'We could not check the environmental zones. This does not mean that the parcel is free of risk.',
+    stillUnavailable: 'The risk is still unavailable. Try again later.',
     unnamedZone: 'Unnamed zone',
     total: 'Total of the {{zoneCount}} zones, counting shared land once',
     zoneCount_one: '{{count}} zone',
     zoneCount_other: '{{count}} zones',
     dataDate: 'Zone data from {{date}}',
-    checkedDate: 'Checked on {{date}}',
   },
   notices: {
     annulledTitle: 'Annulled parcel.',
@@ -103,7 +103,8 @@ export default {
     'Not valid for legal procedures, and it does not show owner, liens or litigation. Lindero is a private app, not an official government product.',
   missing: {
     title: 'We could not open this parcel',
-    message: 'It is not stored on this phone. Connect and look it up again.',
-    unreadable: 'Its saved copy is damaged. Connect and open it again.',
+    notStored: 'It is not stored on this phone.',
+    unreadable: 'Its saved copy is damaged.',
+    lookUpFirst: 'Look it up on the map or by its designation.',
   },
 } satisfies Translation<typeof es>;

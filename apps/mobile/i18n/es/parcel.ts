@@ -45,12 +45,12 @@ export default {
     unavailable: 'Riesgo no disponible',
     unavailableHelp:
       'No pudimos verificar las zonas ambientales. Esto no significa que la parcela esté libre de riesgo.',
+    stillUnavailable: 'El riesgo sigue sin estar disponible. Inténtalo más tarde.',
     unnamedZone: 'Zona sin nombre',
     total: 'Total de las {{zoneCount}} zonas, sin contar dos veces',
     zoneCount_one: '{{count}} zona',
     zoneCount_other: '{{count}} zonas',
     dataDate: 'Datos de zonas del {{date}}',
-    checkedDate: 'Verificado el {{date}}',
   },
   notices: {
     annulledTitle: 'Parcela anulada.',
@@ -104,7 +104,8 @@ export default {
     'No sirve para trámites legales y no muestra propietario, cargas ni litigios. Lindero es una app privada, no un producto oficial del Estado.',
   missing: {
     title: 'No pudimos abrir esta parcela',
-    message: 'No está guardada en este teléfono. Conéctate y búscala de nuevo.',
-    unreadable: 'Su copia guardada está dañada. Conéctate y ábrela de nuevo.',
+    notStored: 'No está guardada en este teléfono.',
+    unreadable: 'Su copia guardada está dañada.',
+    lookUpFirst: 'Búscala en el mapa o por su designación.',
   },
 } as const;

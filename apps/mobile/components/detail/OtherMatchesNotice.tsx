@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, Notice, Text, Touchable } from '@/components/ui';
+import { colors, radii, sizes, spacing } from '@/theme';
+import type { ParcelIdentity } from '@/types/snapshot';
+import { formatRoundedArea } from '@/utils/format';
+import { getDisplayArea, getParcelTitle } from '@/utils/parcel';
+
+interface OtherMatchesNoticeProps {
+  matches: ParcelIdentity[];
+  onOpenParcel: (parcelId: string) => void;
+}
+
+export function OtherMatchesNotice({
+  matches,
+  onOpenParcel,
+}: OtherMatchesNoticeProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="warning"
+      icon="layers"
+      title={t('parcel.notices.overlapTitle', { count: matches.length })}
+      message={t('parcel.notices.overlap')}
+    >
+      {matches.map((match) => (
+        <Touchable key={match.id} onPress={() => onOpenParcel(match.id)} style={styles.match}>
+          <View style={styles.texts}>
+            <Text variant="monoBold">{getParcelTitle(match, t)}</Text>
+            <Text
+              variant="caption"
+              color={match.status === 'annulled' ? colors.danger : colors.textSecondary}
+            >
+              {t(`parcel.status.${match.status}`)} ·{' '}
+              {formatRoundedArea(getDisplayArea(match).areaM2)}
+            </Text>
+          </View>
+          <Icon name="chevron-right" color={colors.textSecondary} />
+        </Touchable>
+      ))}
+    </Notice>
+  );
+}
+
+const styles = StyleSheet.create({
+  match: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.iconTile,
+    backgroundColor: colors.card,
+  },
+  texts: { flex: 1 },
+});
