@@ -44,7 +44,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: { project: `${__dirname}/tsconfig.json` } } },
   },
   {
-    files: ['*.js'],
+    files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

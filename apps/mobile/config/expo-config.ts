@@ -68,6 +68,7 @@ export function createExpoConfig({
     locales: { es: { ios: PERMISSION_TEXTS.es }, en: { ios: PERMISSION_TEXTS.en } },
     ios: {
       bundleIdentifier: applicationId,
+      scheme: ['geo'],
       config: { usesNonExemptEncryption: false },
       infoPlist: { CFBundleDevelopmentRegion: 'es' },
     },
