@@ -11,6 +11,8 @@ import { CrashScreen } from '@/components/layout/CrashScreen';
 import { ToastHost } from '@/components/ui';
 import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useAppStart } from '@/hooks/useAppStart';
+import { useJurisdictionCleanup } from '@/hooks/useJurisdictionCleanup';
+import { useParcelStorage } from '@/hooks/useParcelStorage';
 import { useSessionStore } from '@/stores/session.store';
 import { colors } from '@/theme';
 
@@ -22,11 +24,15 @@ export const unstable_settings = { anchor: '(tabs)' };
 function RootStack(): ReactElement {
   const status = useSessionStore((state) => state.status);
   useAccountRefresh();
+  useParcelStorage();
+  useJurisdictionCleanup();
 
   return (
     <Stack screenOptions={{ headerShown: false, contentStyle: styles.root }}>
       <Stack.Protected guard={status !== 'signedOut'}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="parcel/[id]/index" />
+        <Stack.Screen name="parcel/[id]/map" />
       </Stack.Protected>
       <Stack.Protected guard={status !== 'signedIn'}>
         <Stack.Screen name="sign-in" />
