@@ -5,7 +5,7 @@ import { getServices } from './registry';
 type ServerEventType = ServerEvent['type'];
 
 const INITIAL_RECONNECT_DELAY_MS = 1_000;
-const MAX_RECONNECT_DELAY_MS = 60_000;
+const MAX_RECONNECT_DELAY_MS = 30_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 
 const subscriptions = new Set<{ type: ServerEventType; listener: () => void }>();

@@ -1,4 +1,4 @@
-import type { Account, Plan, Quota } from '@/types/api';
+import type { Account, Entitlement, Plan, Quota } from '@/types/api';
 
 export const PLANS = ['free', 'basic', 'professional'] as const satisfies Plan[];
 
@@ -17,12 +17,24 @@ export function hasPrioritySupport(account: Account): boolean {
   return account.entitlement.effectivePlan === 'professional';
 }
 
-/** A stored quota outlives its month while the device is offline, so `resetsAt` is checked too. */
+/** True for a quota that was loaded in an earlier month. */
+export function isQuotaOutdated(quota: Quota): boolean {
+  return Date.now() >= Date.parse(quota.resetsAt);
+}
+
 export function isQuotaExhausted(quota: Quota): boolean {
-  return quota.remainingCount === 0 && Date.now() < Date.parse(quota.resetsAt);
+  return quota.remainingCount === 0 && !isQuotaOutdated(quota);
 }
 
 /** Returns the last instant of the month that `quota` counts, as an ISO timestamp. */
 export function getQuotaPeriodEnd(quota: Quota): string {
   return new Date(Date.parse(quota.resetsAt) - 1).toISOString();
+}
+
+/** Returns `account` on the plan of `entitlement`. The month's used count stays. */
+export function applyEntitlement(account: Account, entitlement: Entitlement): Account {
+  const { monthlyLimit } = entitlement;
+  const remainingCount =
+    monthlyLimit === null ? null : Math.max(monthlyLimit - account.quota.usedCount, 0);
+  return { ...account, entitlement, quota: { ...account.quota, monthlyLimit, remainingCount } };
 }

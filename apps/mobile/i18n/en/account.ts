@@ -37,7 +37,7 @@ export default {
     title: 'Language',
     description: 'Used in the app, in reports and in the e-mails we send you.',
     names: { es: 'Español', en: 'English' },
-    descriptions: { es: 'Spanish', en: 'United States' },
+    descriptions: { es: 'Dominican Spanish', en: 'US English' },
     pending:
       'The language has changed on this phone. We will save it to your account once you are connected.',
   },
@@ -60,5 +60,7 @@ export default {
     keep: 'Keep my account',
     failed: 'The account could not be deleted.',
     done: 'Your account was deleted',
+    deviceFailed:
+      'Your account was deleted, but some files remain on this phone. Uninstall the app to erase them.',
   },
 } satisfies Translation<typeof es>;

@@ -3,7 +3,6 @@ import type { Translation } from '../types';
 
 export default {
   title: 'Plans',
-  names: { free: 'Free', basic: 'Basic', professional: 'Professional' },
   current: 'Your plan',
   price: '{{price}} / month',
   monthlyLimit: '{{limit}} queries per month',

@@ -34,7 +34,7 @@ export default {
     title: 'Idioma',
     description: 'Se usa en la app, en los informes y en los correos que te enviamos.',
     names: { es: 'Español', en: 'English' },
-    descriptions: { es: 'República Dominicana', en: 'Inglés' },
+    descriptions: { es: 'Español dominicano', en: 'Inglés de EE. UU.' },
     pending:
       'El idioma ya cambió en este teléfono. Lo guardaremos en tu cuenta cuando haya conexión.',
   },
@@ -56,5 +56,7 @@ export default {
     keep: 'Conservar mi cuenta',
     failed: 'No se pudo eliminar la cuenta.',
     done: 'Tu cuenta fue eliminada',
+    deviceFailed:
+      'Tu cuenta fue eliminada, pero quedaron archivos en este teléfono. Desinstala la app para borrarlos.',
   },
 } as const;

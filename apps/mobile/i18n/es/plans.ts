@@ -1,6 +1,5 @@
 export default {
   title: 'Planes',
-  names: { free: 'Gratis', basic: 'Básico', professional: 'Profesional' },
   current: 'Tu plan',
   price: '{{price}} / mes',
   monthlyLimit: '{{limit}} consultas al mes',

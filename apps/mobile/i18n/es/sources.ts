@@ -7,7 +7,7 @@ export default {
     notShown:
       'No muestra propietarios, cargas, gravámenes ni litis. Antes de comprar, pide una certificación del estado jurídico en el Registro de Títulos y consulta a un agrimensor y a un abogado.',
     incomplete:
-      'El mapa digital del Registro puede estar incompleto, y una zona que dice «sin verificar» no está libre de riesgo.',
+      'El mapa digital del Registro puede estar incompleto, y una zona «no verificada» no está libre de riesgo.',
     law1542NotCovered: 'Las parcelas de la Ley 1542 no están cubiertas.',
   },
   government: 'Datos del Gobierno',
