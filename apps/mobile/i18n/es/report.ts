@@ -1,1 +1,47 @@
-export default {} as const;
+export default {
+  title: 'Informe de parcela',
+  collectionTitle: 'Parcelas guardadas',
+  collectionFileName: 'parcelas-guardadas',
+  tareas: '{{tareas}} tareas',
+  registryData: 'Datos registrales',
+  continued: '{{title}} (continuación)',
+  continuesOnNextPage: 'Continúa en la página siguiente.',
+  sources: 'Fuentes: Registro Inmobiliario · Ministerio de Medio Ambiente (SINAP).',
+  queriedAt: 'Consulta: {{date}} AST.',
+  surroundings: {
+    title: 'Entorno y zonas ambientales',
+    parcel: 'Parcela',
+    neighbors: 'Parcelas vecinas',
+    noData: 'Sin datos',
+    missing:
+      'El entorno no se descargó: no se muestran parcelas vecinas ni zonas ambientales, aunque existan.',
+    incompleteNeighbors: 'Faltan algunas parcelas vecinas.',
+    zonesNotDrawn: 'Sin datos para dibujar: {{zoneTypes}}.',
+    coordinateSystem: 'UTM zona 19N, WGS84. Norte de cuadrícula.',
+    interiorPoint: 'Punto interior: {{coordinates}}',
+    coastlineCredit: '© OpenStreetMap',
+  },
+  dimensions: {
+    title: 'Diagrama de dimensiones',
+    tableTitle: 'Coordenadas UTM 19N',
+    method:
+      'En metros, WGS84. El diagrama muestra distancias geodésicas; CAD mide las de cuadrícula.',
+    vertex: 'Vértice',
+    easting: 'Este (X)',
+    northing: 'Norte (Y)',
+    side: 'Lado',
+    gridBearing: 'Rumbo cuadr.',
+    geodesicLength: 'Geodésica',
+    gridLength: 'Cuadrícula',
+    part: 'Parte {{partNumber}}',
+    hole: 'Hueco de la parte {{partNumber}} (no pertenece a la parcela)',
+  },
+  kml: {
+    vertices: 'Vértices',
+    zones: 'Zonas ambientales',
+    clippedZone: 'Recortada al entorno de la parcela: la zona puede continuar más allá.',
+  },
+  dxf: { units: 'UTM zona 19N, WGS84 (EPSG:32619), en metros. Distancias de cuadrícula.' },
+  csvHeader:
+    'punto,este,norte,hasta_punto,azimut_cuadricula_grados,distancia_geodesica_m,distancia_cuadricula_m,estado',
+} as const;

@@ -1,6 +1,7 @@
 import type { Parcel, Position, Side, Vertex } from '@/types/api';
 
 import { getAngle, getCrossProduct, getDistance, getMidpoint, type Point } from './geometry';
+import { createSideLookup } from './vertex-rows';
 
 /** A vertex with the side that leaves it. Angles are in radians, in the space of `point`. */
 export interface Corner {
@@ -10,9 +11,11 @@ export interface Corner {
   outwardAngle: number;
   /** Area of the triangle with both neighbors: how much the vertex shapes the outline. */
   significance: number;
-  side: Side | undefined;
+  side: Side;
   sideMidpoint: Point;
   sideLength: number;
+  /** Length of the longer of the two sides that meet at the vertex. */
+  longerSideLength: number;
   /** Direction of the side, reversed where text along it would be upside down. */
   sideTextAngle: number;
   sideOutwardAngle: number;
@@ -29,7 +32,7 @@ function getWindingSign(points: Point[]): number {
 
 /** Lists the corners of every ring in vertex order, after mapping positions with `project`. */
 export function listCorners(parcel: Parcel, project: (position: Position) => Point): Corner[] {
-  const sidesByStart = new Map(parcel.sides.map((side) => [side.from, side]));
+  const getSide = createSideLookup(parcel);
 
   return parcel.rings.flatMap(({ vertices, isHole }) => {
     const points = vertices.map(({ easting, northing }) => project([easting, northing]));
@@ -50,9 +53,10 @@ export function listCorners(parcel: Parcel, project: (position: Position) => Poi
           Math.cos(incomingNormal) + Math.cos(outgoingNormal),
         ),
         significance: Math.abs(getCrossProduct(previous, point, next)) / 2,
-        side: sidesByStart.get(vertex.number),
+        side: getSide(vertex),
         sideMidpoint: getMidpoint(point, next),
         sideLength: getDistance(point, next),
+        longerSideLength: Math.max(getDistance(previous, point), getDistance(point, next)),
         sideTextAngle: Math.atan(Math.tan(sideAngle)),
         sideOutwardAngle: outgoingNormal,
       };

@@ -4,4 +4,5 @@ export * from './labels';
 export * from './layout';
 export * from './svg';
 export * from './symbols';
+export * from './vertex-rows';
 export * from './viewport';

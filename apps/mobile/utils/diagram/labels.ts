@@ -127,7 +127,6 @@ export function placeVertexLabels(corners: Corner[], space: LabelSpace): VertexL
 }
 
 function placeSideLabel(corner: Corner, space: LabelSpace): SideLabel | null {
-  if (corner.side === undefined) return null;
   const text = formatLength(corner.side.lengthM);
   const textWidth = measureMonoText(text);
   if (corner.sideLength < textWidth) return null;

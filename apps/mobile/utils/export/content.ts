@@ -1,0 +1,153 @@
+import type { Locale } from '@/i18n/types';
+import type { Tone } from '@/theme/colors';
+import type { Parcel, Risk, Surroundings, ZoneShape } from '@/types/api';
+import { formatArea, formatDate, formatTareas } from '@/utils/format';
+import {
+  areAllZoneTypesChecked,
+  getDisplayArea,
+  getParcelTitle,
+  getRiskSummary,
+  hasAreaMismatch,
+  listRegistryFields,
+  listRiskRows,
+  ZONE_TYPES,
+} from '@/utils/parcel';
+
+/** Everything that an export says about one parcel. */
+export interface ExportSubject {
+  parcel: Parcel;
+  risk: Risk | null;
+  surroundings: Surroundings | null;
+  /** The last refresh no longer found the parcel in the Registry. */
+  isGone: boolean;
+  otherMatchCount: number;
+}
+
+export interface Warning {
+  tone: Tone;
+  title: string;
+  message: string;
+}
+
+/** Lists what a buyer must know before the figures, the most serious first. */
+export function listWarnings(subject: ExportSubject, { t }: Locale): Warning[] {
+  const { parcel, isGone, otherMatchCount } = subject;
+  const warnings: Warning[] = [];
+  const addWarning = (tone: Tone, title: string, message: string): void => {
+    warnings.push({ tone, title, message });
+  };
+
+  if (parcel.status === 'annulled') {
+    addWarning('danger', t('parcel.notices.annulledTitle'), t('parcel.notices.annulled'));
+  }
+  if (isGone) {
+    addWarning('danger', t('parcel.notices.goneTitle'), t('parcel.notices.gone'));
+  }
+  if (otherMatchCount > 0) {
+    const title = t('parcel.notices.overlapTitle', { count: otherMatchCount });
+    addWarning('warning', title, t('parcel.notices.overlap'));
+  }
+  if (hasAreaMismatch(parcel)) {
+    const message = t('parcel.notices.areaMismatch', { area: formatArea(parcel.computedAreaM2) });
+    addWarning('warning', `${t('parcel.notices.areaMismatchTitle')}.`, message);
+  }
+  if (parcel.status === 'historical') {
+    addWarning('info', t('parcel.notices.historicalTitle'), t('parcel.notices.historical'));
+  }
+  return warnings;
+}
+
+/** Returns the status that goes next to the parcel's name when it is no longer valid. */
+export function getInvalidStatus({ parcel, isGone }: ExportSubject, { t }: Locale): string | null {
+  if (parcel.status === 'annulled') return t('parcel.status.annulled');
+  return isGone ? t('parcel.notices.goneTitle').replace(/\.$/, '') : null;
+}
+
+export function describeWarnings(subject: ExportSubject, locale: Locale): string[] {
+  return listWarnings(subject, locale).map(({ title, message }) => `${title} ${message}`);
+}
+
+export function describeArea(parcel: Parcel, { t }: Locale): string {
+  const { areaM2, labelKey } = getDisplayArea(parcel);
+  const tareas = t('report.tareas', { tareas: formatTareas(areaM2) });
+  return `${t(labelKey)}: ${formatArea(areaM2)} (${tareas})`;
+}
+
+export function describeRegistryFields(parcel: Parcel, locale: Locale): string[] {
+  return listRegistryFields(parcel, locale).map(({ label, value }) => `${label}: ${value}`);
+}
+
+/** Lists the sentences that qualify the risk rows. */
+export function listRiskNotes(risk: Risk | null, { t, language }: Locale): string[] {
+  if (risk === null) return [t('parcel.risk.unavailableHelp')];
+  return [
+    ...(getRiskSummary(risk, t).kind === 'clear' ? [t('parcel.risk.allClear')] : []),
+    ...(areAllZoneTypesChecked(risk) ? [] : [t('parcel.risk.notCheckedHelp')]),
+    t('parcel.risk.dataDate', { date: formatDate(risk.zoneDataUpdatedAt, language) }),
+  ];
+}
+
+export function describeRiskRows(risk: Risk | null, { t }: Locale): string[] {
+  if (risk === null) return [t('parcel.risk.unavailable')];
+  return listRiskRows(risk, t).map(({ title, detail, affectedPct }) =>
+    affectedPct === null ? `${title}: ${detail}` : `${title} (${detail})`,
+  );
+}
+
+export function describeRisk(risk: Risk | null, locale: Locale): string[] {
+  return [
+    `${locale.t('parcel.risk.title')}:`,
+    ...describeRiskRows(risk, locale),
+    ...listRiskNotes(risk, locale),
+  ];
+}
+
+/** Says what a drawing of the surroundings lacks, so that empty space never reads as safe. */
+export function listSurroundingsGaps(surroundings: Surroundings | null, { t }: Locale): string[] {
+  if (surroundings === null) return [t('report.surroundings.missing')];
+  const zoneTypes = ZONE_TYPES.filter((type) => !surroundings.checkedZoneTypes.includes(type))
+    .map((type) => t(`parcel.zoneTypeLong.${type}`).toLowerCase())
+    .join(', ');
+  return [
+    ...(zoneTypes === '' ? [] : [t('report.surroundings.zonesNotDrawn', { zoneTypes })]),
+    ...(surroundings.hasAllNeighbors ? [] : [t('report.surroundings.incompleteNeighbors')]),
+  ];
+}
+
+export function getZoneTitle({ zoneType, zoneName }: ZoneShape, { t }: Locale): string {
+  return `${t(`parcel.zoneTypeLong.${zoneType}`)}: ${zoneName ?? t('parcel.risk.unnamedZone')}`;
+}
+
+export function describeDisclaimer({ t }: Locale): string {
+  return `${t('parcel.disclaimerTitle')} ${t('parcel.disclaimer')}`;
+}
+
+export function describeQueryTime({ fetchedAt }: Parcel, { t, language }: Locale): string {
+  return t('report.queriedAt', { date: formatDate(fetchedAt, language, 'dateTime') });
+}
+
+/** Lists the disclaimer, then the sources with the query time. */
+export function describeProvenance(parcel: Parcel, locale: Locale): string[] {
+  return [
+    describeDisclaimer(locale),
+    `${locale.t('report.sources')} ${describeQueryTime(parcel, locale)}`,
+  ];
+}
+
+/** Describes the parcel in full, as paragraphs of plain lines. */
+export function describeSubject(subject: ExportSubject, locale: Locale): string[][] {
+  const { parcel, risk } = subject;
+  return [
+    describeWarnings(subject, locale),
+    [describeArea(parcel, locale), ...describeRegistryFields(parcel, locale)],
+    describeRisk(risk, locale),
+    describeProvenance(parcel, locale),
+  ].filter((lines) => lines.length > 0);
+}
+
+/** Names the parcel, followed by its status in capitals when it is no longer valid. */
+export function getSubjectTitle(subject: ExportSubject, locale: Locale): string {
+  const title = getParcelTitle(subject.parcel, locale.t);
+  const status = getInvalidStatus(subject, locale);
+  return status === null ? title : `${title} (${status.toUpperCase()})`;
+}

@@ -1,0 +1,7 @@
+export { buildFileContent } from './build-file';
+export { type ExportSubject, listSurroundingsGaps, listWarnings } from './content';
+export { buildCollectionDxf } from './dxf';
+export { FILE_TYPES, type FileFormat, getFileName, getFileStem } from './formats';
+export { buildCollectionKml } from './kml';
+export { buildCloseUpSvg } from './maps';
+export { buildSummary } from './summary';
