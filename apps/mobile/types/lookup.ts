@@ -13,6 +13,13 @@ export type LookupOffer =
   | { reason: 'imprecise_tap' | 'approximate'; point: LatLon }
   | { reason: 'saved_overlap'; point: LatLon; savedParcelId: string };
 
+export interface FailedLookup {
+  phase: 'failed';
+  request: LookupRequest;
+  failure: LookupFailure;
+  retryAfterSeconds?: number | null;
+}
+
 export type LookupState =
   | { phase: 'idle' }
   | ({ phase: 'offer' } & LookupOffer)
@@ -21,10 +28,8 @@ export type LookupState =
   | { phase: 'location_denied' }
   | ({ phase: 'located' } & LocationFix)
   | { phase: 'loading'; request: LookupRequest }
-  | {
-      phase: 'failed';
-      request: LookupRequest;
-      failure: LookupFailure;
-      retryAfterSeconds?: number | null;
-    }
+  | FailedLookup
   | { phase: 'found'; parcel: Parcel };
+
+/** The states that the sheet over the map shows. */
+export type SheetLookup = Exclude<LookupState, { phase: 'idle' | 'found' }>;

@@ -14,6 +14,7 @@ export default {
   },
   hint: {
     farTitle: 'Tap the map to zoom in',
+    farMessage: 'Then pick the parcel by its outline.',
     title: 'Tap a parcel',
     message: 'It only counts if we find a new one.',
   },

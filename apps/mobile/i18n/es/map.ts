@@ -11,6 +11,7 @@ export default {
   },
   hint: {
     farTitle: 'Toca el mapa para acercarte',
+    farMessage: 'Luego elige la parcela por sus linderos.',
     title: 'Toca una parcela',
     message: 'Solo cuenta si encontramos una nueva.',
   },

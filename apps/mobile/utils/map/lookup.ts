@@ -1,5 +1,5 @@
 import type { Account, LatLon, LookupRequest, LookupResponse, Quota } from '@/types/api';
-import type { LocationFix, LookupState } from '@/types/lookup';
+import type { LocationFix, LookupState, SheetLookup } from '@/types/lookup';
 import { formatLatLon } from '@/utils/format';
 import { isNearLand } from '@/utils/geo';
 import { isQuotaExhausted } from '@/utils/plan';
@@ -20,6 +20,10 @@ export function formatRequest(request: LookupRequest): string {
   return request.method === 'designation' ? request.designation : formatLatLon(request);
 }
 
+export function hasSheet(lookup: LookupState): lookup is SheetLookup {
+  return lookup.phase !== 'idle' && lookup.phase !== 'found';
+}
+
 export function isLoadingRequest(lookup: LookupState, request: LookupRequest): boolean {
   return lookup.phase === 'loading' && formatRequest(lookup.request) === formatRequest(request);
 }
@@ -37,6 +41,15 @@ export function isOutsideCountry(request: LookupRequest): boolean {
 
 export function isReliableFix({ accuracyM }: LocationFix): boolean {
   return accuracyM !== null && accuracyM <= MAX_RELIABLE_ACCURACY_M;
+}
+
+/** Returns null on an unlimited plan. A stored quota from a past month has been reset since. */
+export function getRemainingCount({
+  remainingCount,
+  monthlyLimit,
+  resetsAt,
+}: Quota): number | null {
+  return Date.now() < Date.parse(resetsAt) ? remainingCount : monthlyLimit;
 }
 
 /** Only the server knows whether a point is inside a parcel of this month, so no point is blocked. */
