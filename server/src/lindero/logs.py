@@ -39,6 +39,8 @@ def configure_logging(level: str) -> None:
             "root": {"handlers": ["stderr"], "level": "WARNING"},
             "loggers": {
                 "lindero": {"level": level},
+                # It warns at every interval while a long job is still running.
+                "apscheduler": {"level": "ERROR"},
                 "uvicorn": {"handlers": [], "propagate": True},
                 # RequestContextMiddleware writes the access log, with the request id.
                 "uvicorn.access": {"handlers": [], "propagate": False},

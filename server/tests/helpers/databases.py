@@ -6,7 +6,7 @@ from uuid import uuid4
 
 import anyio
 import asyncpg
-from sqlalchemy import func, make_url, select
+from sqlalchemy import func, make_url, select, text
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 BASE_URL = make_url(os.environ.get("LINDERO_DATABASE_URL") or "postgresql:///lindero")
@@ -25,12 +25,13 @@ async def execute_admin_statement(statement):
 
 
 async def run_alembic(database_url, *arguments):
-    await anyio.run_process(
+    result = await anyio.run_process(
         [sys.executable, "-m", "alembic", *arguments],
         cwd=SERVER_DIRECTORY,
         env={**os.environ, "LINDERO_DATABASE_URL": database_url},
         stderr=None,
     )
+    return result.stdout.decode()
 
 
 @asynccontextmanager
@@ -48,3 +49,13 @@ async def create_migrated_database():
 async def count_rows(database, model):
     async with database.autocommit() as session:
         return await session.scalar(select(func.count()).select_from(model))
+
+
+async def has_blocked_statement(database):
+    async with database.autocommit() as session:
+        return await session.scalar(
+            text(
+                "SELECT count(*) > 0 FROM pg_stat_activity "
+                "WHERE datname = current_database() AND wait_event_type = 'Lock'"
+            )
+        )

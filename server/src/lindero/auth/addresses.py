@@ -1,3 +1,4 @@
+import re
 import unicodedata
 
 from email_validator import EmailNotValidError, validate_email
@@ -5,6 +6,7 @@ from email_validator import EmailNotValidError, validate_email
 from lindero.errors import InvalidEmailError
 
 MAX_INPUT_LENGTH = 400
+NAMED_ADDRESS_PATTERN = re.compile(r"[^<>@]*<(?P<address>[^<>]*)>")
 
 
 def _remove_format_characters(text: str) -> str:
@@ -18,10 +20,10 @@ def normalize_email(text: str) -> str:
         raise InvalidEmailError(f"email exceeds max_length={MAX_INPUT_LENGTH}")
     cleaned = _remove_format_characters(unicodedata.normalize("NFKC", text)).lower()
     cleaned = cleaned.strip().removeprefix("mailto:").rstrip(".,;")
+    if named_address := NAMED_ADDRESS_PATTERN.fullmatch(cleaned):
+        cleaned = named_address["address"]
     try:
-        address = validate_email(
-            cleaned, allow_display_name=True, allow_smtputf8=False, check_deliverability=False
-        )
+        address = validate_email(cleaned, allow_smtputf8=False, check_deliverability=False)
     except EmailNotValidError as error:
         raise InvalidEmailError("email is not a valid address") from error
     # Mail software decodes an RFC 2047 encoded word, which would name a different mailbox.

@@ -27,7 +27,7 @@ def _build_ticket_email(ticket: SupportTicket, user: User, recipient: str) -> Em
     priority_label = "[Priority] " if ticket.priority else ""
     message = create_message(
         recipient=recipient,
-        subject=f"{priority_label}Lindero support ticket {ticket.id}",
+        subject=f"{priority_label}Lindero ticket {ticket.id}",
         text=(
             f"User: {user.email}\n"
             f"Language: {user.language}\n"
