@@ -2,11 +2,14 @@
 
 from collections.abc import Sequence
 
-from pyproj import Transformer
+import shapely
+from pyproj import Geod, Transformer
+from shapely.geometry.base import BaseGeometry
 
 from lindero.geometry.bounds import Bounds, Position, UtmPoint
 
 UTM_19N_EPSG_CODE = 32619
+WGS84_ELLIPSOID = Geod(ellps="WGS84")
 
 _TO_UTM = Transformer.from_crs(4326, UTM_19N_EPSG_CODE, always_xy=True)
 _TO_WGS84 = Transformer.from_crs(UTM_19N_EPSG_CODE, 4326, always_xy=True)
@@ -25,3 +28,16 @@ def convert_to_wgs84(positions: Sequence[Position]) -> list[Position]:
     """Convert (easting, northing) positions to (lon, lat)."""
     eastings, northings = zip(*positions, strict=True)
     return list(zip(*_TO_WGS84.transform(eastings, northings), strict=True))
+
+
+def convert_shape_to_wgs84(shape: BaseGeometry) -> BaseGeometry:
+    return shapely.transform(shape, _TO_WGS84.transform, interleaved=False)
+
+
+def measure_geo_bounds(*, west: float, south: float, east: float, north: float) -> Position:
+    """Return the width and height in meters of a rectangle in degrees, through its center."""
+    lon, lat = (west + east) / 2, (south + north) / 2
+    return (
+        WGS84_ELLIPSOID.line_length([west, lon, east], [lat, lat, lat]),
+        WGS84_ELLIPSOID.line_length([lon, lon], [south, north]),
+    )

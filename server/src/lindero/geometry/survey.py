@@ -4,11 +4,8 @@ import math
 from collections.abc import Sequence
 from typing import NamedTuple
 
-from pyproj import Geod
-
 from lindero.geometry.bounds import PolygonCoordinates, Position, RingCoordinates
-
-_WGS84_ELLIPSOID = Geod(ellps="WGS84")
+from lindero.geometry.projection import WGS84_ELLIPSOID
 
 
 class SideMeasurement(NamedTuple):
@@ -59,7 +56,7 @@ def order_vertices(polygons: Sequence[PolygonCoordinates]) -> list[PolygonCoordi
 def measure_sides(utm_ring: RingCoordinates, wgs84_ring: RingCoordinates) -> list[SideMeasurement]:
     """Measure the side that starts at each vertex of an open ring, given in both systems."""
     lons, lats = zip(*wgs84_ring, wgs84_ring[0], strict=True)
-    geodesic_lengths_m = _WGS84_ELLIPSOID.line_lengths(lons, lats)
+    geodesic_lengths_m = WGS84_ELLIPSOID.line_lengths(lons, lats)
     return [
         SideMeasurement(
             geodesic_length_m=length_m,

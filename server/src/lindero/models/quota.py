@@ -3,6 +3,7 @@ from uuid import UUID
 
 from sqlalchemy.orm import Mapped, mapped_column
 
+from lindero.geometry.bounds import UtmPoint
 from lindero.models.base import Base, CreatedAt, UserId, UuidPrimaryKey
 from lindero.models.spatial import ShapeColumns
 
@@ -61,3 +62,9 @@ class UserParcel(ShapeColumns, Base):
     # The point of the latest lookup; null for a lookup by designation.
     lookup_easting: Mapped[float | None]
     lookup_northing: Mapped[float | None]
+
+    @property
+    def lookup_point(self) -> UtmPoint | None:
+        if self.lookup_easting is None or self.lookup_northing is None:
+            return None
+        return UtmPoint(self.lookup_easting, self.lookup_northing)

@@ -103,7 +103,7 @@ class LookupResponse(ApiModel):
     status: Literal["found", "not_found", "outside"]
     parcel: Parcel | None = None
     risk: Risk | None = None
-    other_matches: list[ParcelMatch] = []
+    other_matches: list[ParcelMatch] = Field(default_factory=list)
     quota: Quota
 
 

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select, update
+from sqlalchemy import Text, bindparam, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -15,7 +15,7 @@ from lindero.events.publisher import publish_event
 from lindero.events.schemas import EventType
 from lindero.geometry.bounds import UtmPoint
 from lindero.models.accounts import User
-from lindero.models.quota import Query, QueryMethod, QueryStatus, QueryUsage
+from lindero.models.quota import Query, QueryMethod, QueryStatus, QueryUsage, UserParcel
 from lindero.quota.period import get_period_key
 from lindero.quota.schemas import Quota
 from lindero.quota.service import build_quota, build_quota_error
@@ -26,7 +26,7 @@ _LOCK_USAGE = (
     insert(QueryUsage)
     .from_select(
         [QueryUsage.user_id, QueryUsage.period_key, QueryUsage.used_count],
-        select(User.id, bindparam("key", type_=QueryUsage.period_key.type), 0)
+        select(User.id, bindparam("key", type_=Text), literal(0))
         .where(User.id == bindparam("owner_id"))
         .with_for_update(read=True, key_share=True),
     )
@@ -112,3 +112,21 @@ async def record_query(
         await session.execute(_INCREMENT_USAGE, {"owner_id": user.id, "key": period_key})
         await publish_event(session, EventType.QUOTA_CHANGED, user.id)
         return build_quota(user, period_key, quota.used_count + 1)
+
+
+async def record_refresh(
+    database: Database, stored: UserParcel, parcels: Sequence[DeliveredParcel]
+) -> None:
+    """Store what a refresh of `stored` delivered, in the period of its lookup and uncounted."""
+    if not parcels:
+        return
+    async with database.begin() as session:
+        await _lock_usage(session, stored.user_id, stored.period_key)
+        await save_user_parcels(
+            session,
+            parcels,
+            user_id=stored.user_id,
+            period_key=stored.period_key,
+            lookup_point=stored.lookup_point,
+            query_id=None,
+        )

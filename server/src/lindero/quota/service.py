@@ -5,6 +5,7 @@ from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from lindero.auth.sessions import AuthenticatedUser
+from lindero.database import Database
 from lindero.errors import QuotaExceededError
 from lindero.geometry.bounds import Bounds, UtmPoint
 from lindero.models.quota import QueryUsage, UserParcel
@@ -63,21 +64,20 @@ async def _is_in_period_parcel(
     return any(shapely.intersects_xy(candidate.shape, *point) for candidate in candidates)
 
 
-async def check_quota(
-    session: AsyncSession, user: AuthenticatedUser, target: UtmPoint | str
-) -> None:
-    """Raise `QuotaExceededError` at the limit, unless `target` is in a parcel of this month.
+async def check_quota(database: Database, user: AuthenticatedUser, target: UtmPoint | str) -> None:
+    """Raise `QuotaExceededError` at the limit, unless `target` is a parcel of this month.
 
     `target` is a point or a designation.
     """
     if user.entitlement.monthly_limit is None:
         return
-    quota = await get_quota(session, user)
-    if quota.remaining_count != 0:
-        return
-    if isinstance(target, str):
-        is_recorded = target in await list_period_designations(session, user)
-    else:
-        is_recorded = await _is_in_period_parcel(session, user, target)
+    async with database.autocommit() as session:
+        quota = await get_quota(session, user)
+        if quota.remaining_count != 0:
+            return
+        if isinstance(target, str):
+            is_recorded = target in await list_period_designations(session, user)
+        else:
+            is_recorded = await _is_in_period_parcel(session, user, target)
     if not is_recorded:
         raise build_quota_error(quota)

@@ -57,8 +57,7 @@ async def save_user_parcels(
             "lookup_northing": lookup_point.northing if lookup_point else None,
             **build_shape_values(parcel.shape),
         }
-        # One order for every writer, so that concurrent upserts cannot deadlock.
-        for parcel in sorted(parcels, key=lambda parcel: parcel.id)
+        for parcel in parcels
     ]
     return list(await session.scalars(_UPSERT_PARCEL, rows)).count(query_id)
 

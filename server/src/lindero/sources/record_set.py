@@ -46,7 +46,7 @@ class RecordSet:
         """Return the indexes of the records whose bounds intersect `bounds`."""
         minimums, maximums = self.record_bounds[:, :2], self.record_bounds[:, 2:]
         is_match = ((minimums <= bounds[2:]) & (maximums >= bounds[:2])).all(axis=1)
-        return [int(index) for index in is_match.nonzero()[0]]
+        return [int(index) for index in np.flatnonzero(is_match)]
 
     def parse_records(self, indexes: Iterable[int]) -> list[RegistryRecord]:
         return [RegistryRecord.model_validate_json(self.documents[index]) for index in indexes]
@@ -66,3 +66,13 @@ class RecordSet:
             for index, designation in enumerate(self.designations)
             if index in indexes or designation in designations
         )
+
+
+def list_distinct_records(record_sets: Iterable[RecordSet], bounds: Bounds) -> list[RegistryRecord]:
+    """Return the records near `bounds`, once each even when they span several cells."""
+    documents = dict.fromkeys(
+        record_set.documents[index]
+        for record_set in record_sets
+        for index in record_set.find_indexes(bounds)
+    )
+    return [RegistryRecord.model_validate_json(document) for document in documents]

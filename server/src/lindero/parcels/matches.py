@@ -1,0 +1,58 @@
+"""Selecting, from identified parcels, those that answer a query."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import datetime
+
+import shapely
+from shapely.geometry.base import BaseGeometry
+
+from lindero.geometry.bounds import UtmPoint
+from lindero.parcels.identity import get_status_rank
+from lindero.sources.records import RegistryRecord
+from lindero.sources.types import ParcelStatus
+
+
+@dataclass(frozen=True)
+class Match:
+    """A parcel, with the one record whose boundary and attributes are shown."""
+
+    id: str
+    status: ParcelStatus
+    record: RegistryRecord
+    fetched_at: datetime
+
+    @property
+    def designation(self) -> str | None:
+        return self.record.attributes.designation
+
+    @property
+    def shape(self) -> BaseGeometry:
+        return self.record.shape
+
+
+@dataclass(frozen=True)
+class IdentifiedParcel:
+    id: str
+    records: list[RegistryRecord]
+    fetched_at: datetime
+
+    @property
+    def is_annulled(self) -> bool:
+        return any(record.is_annulled for record in self.records)
+
+    def find_match(self, point: UtmPoint | None = None) -> Match | None:
+        """Return the first record that has a boundary, and contains `point` if one is given."""
+        for record in self.records:
+            if record.polygons and (point is None or shapely.intersects_xy(record.shape, *point)):
+                status = ParcelStatus.ANNULLED if self.is_annulled else record.status
+                return Match(self.id, status, record, self.fetched_at)
+        return None
+
+
+def list_matches(parcels: Iterable[IdentifiedParcel], point: UtmPoint | None) -> list[Match]:
+    """Return the matches by status (approved, historical, annulled), then smallest first."""
+    matches = (match for parcel in parcels if (match := parcel.find_match(point)))
+    return sorted(
+        matches, key=lambda match: (get_status_rank(match.status), match.shape.area, match.id)
+    )
