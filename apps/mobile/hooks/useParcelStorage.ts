@@ -1,14 +1,14 @@
+// The module opens and closes the storage as the signed-in user changes.
+import '@/stores/parcels.store';
+
 import { useEffect } from 'react';
 
 import { showToast } from '@/components/ui';
 import { i18n } from '@/i18n';
-import { connectParcelsToSession } from '@/stores/parcels.store';
 import { useStorageStore } from '@/stores/storage.store';
 
-/** Keeps the signed-in user's parcel storage open and reports its failed writes. Mount it once. */
+/** Reports each failed write to the parcel storage. Mount it once. */
 export function useParcelStorage(): void {
-  useEffect(connectParcelsToSession, []);
-
   useEffect(
     () =>
       useStorageStore.subscribe((state, previousState) => {

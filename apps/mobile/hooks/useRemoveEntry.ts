@@ -2,18 +2,19 @@ import { useCallback } from 'react';
 
 import { showToast } from '@/components/ui';
 import { useParcelsStore } from '@/stores/parcels.store';
-import type { HistoryEntry, SavedEntry } from '@/types/snapshot';
+import type { ListEntry } from '@/types/snapshot';
+import { getListName } from '@/utils/parcel-list';
 
 import { useLocale } from './useLocale';
 
 /** Returns a function that removes an entry from its list and offers to undo that. */
-export function useRemoveEntry(): (entry: HistoryEntry | SavedEntry) => Promise<boolean> {
+export function useRemoveEntry(): (entry: ListEntry) => Promise<boolean> {
   const { t } = useLocale();
 
   return useCallback(
     async (entry) => {
       const { removeEntry, restoreEntry } = useParcelsStore.getState();
-      const listName = 'savedAt' in entry ? 'saved' : 'history';
+      const listName = getListName(entry);
       const isRemoved = await removeEntry(listName, entry.parcel.id);
       if (isRemoved) {
         showToast({

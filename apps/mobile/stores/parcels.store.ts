@@ -2,7 +2,15 @@ import { create } from 'zustand';
 
 import { type ListListeners, ParcelRepository } from '@/services/storage/parcel-repository';
 import type { LookupResponse } from '@/types/api';
-import type { Annotation, HistoryEntry, ListName, SavedEntry, Snapshot } from '@/types/snapshot';
+import type {
+  Annotation,
+  HistoryEntry,
+  ListEntry,
+  ListName,
+  SavedEntry,
+  Snapshot,
+} from '@/types/snapshot';
+import { getEntryTimestamp } from '@/utils/parcel-list';
 import { createSnapshot } from '@/utils/snapshot';
 
 import { onUserChange, useSessionStore } from './session.store';
@@ -28,10 +36,10 @@ interface ParcelsState extends ParcelLists {
   saveParcel(parcelId: string): Promise<boolean>;
   annotateParcel(parcelId: string, annotation: Annotation): Promise<boolean>;
   removeEntry(listName: ListName, parcelId: string): Promise<boolean>;
-  restoreEntry(entry: HistoryEntry | SavedEntry): Promise<boolean>;
+  restoreEntry(entry: ListEntry): Promise<boolean>;
   clearList(listName: ListName): Promise<boolean>;
   /** Omits the snapshots that are missing or unreadable. */
-  readSavedSnapshots(): Promise<Snapshot[]>;
+  readSavedSnapshots(): Promise<(Snapshot & Annotation)[]>;
 }
 
 const UNLOADED_LISTS: ParcelLists = {
@@ -92,26 +100,31 @@ export const useParcelsStore = create<ParcelsState>((set, get) => ({
     const { repository } = useStorageStore.getState();
     if (repository === null) return [];
     const results = await Promise.all(
-      get().saved.map(({ parcel }) => repository.readSnapshot(parcel.id)),
+      get().saved.map(async ({ parcel, label, note }) => {
+        const { snapshot } = await repository.readSnapshot(parcel.id);
+        return snapshot ? [{ ...snapshot, label, note }] : [];
+      }),
     );
-    return results.flatMap(({ snapshot }) => snapshot ?? []);
+    return results.flat();
   },
 }));
 
-function sortNewestFirst<Entry>(entries: Entry[], getTimestamp: (entry: Entry) => string): Entry[] {
+function sortNewestFirst<Entry extends ListEntry>(entries: Entry[]): Entry[] {
   // Timestamps from `toISOString` sort as text.
-  return entries.sort((first, second) => (getTimestamp(first) < getTimestamp(second) ? 1 : -1));
+  return entries.sort((first, second) =>
+    getEntryTimestamp(first) < getEntryTimestamp(second) ? 1 : -1,
+  );
 }
 
 const LIST_LISTENERS: ListListeners = {
   history: (entries, unreadableCount) =>
     useParcelsStore.setState(({ unreadableCounts }) => ({
-      history: sortNewestFirst(entries, (entry) => entry.lookedUpAt),
+      history: sortNewestFirst(entries),
       unreadableCounts: { ...unreadableCounts, history: unreadableCount },
     })),
   saved: (entries, unreadableCount) =>
     useParcelsStore.setState(({ unreadableCounts }) => ({
-      saved: sortNewestFirst(entries, (entry) => entry.savedAt),
+      saved: sortNewestFirst(entries),
       unreadableCounts: { ...unreadableCounts, saved: unreadableCount },
     })),
 };
@@ -126,12 +139,6 @@ function switchRepository(userId: string | null): void {
   void useParcelsStore.getState().load();
 }
 
-/** Follows the signed-in user until the returned function is called. */
-export function connectParcelsToSession(): () => void {
-  switchRepository(useSessionStore.getState().account?.id ?? null);
-  const unsubscribe = onUserChange(switchRepository);
-  return () => {
-    unsubscribe();
-    switchRepository(null);
-  };
-}
+onUserChange(switchRepository);
+// This module can load after the session is restored.
+switchRepository(useSessionStore.getState().account?.id ?? null);

@@ -53,4 +53,6 @@ export interface SavedEntry extends Annotation {
   interiorPoint: LatLon;
 }
 
+export type ListEntry = HistoryEntry | SavedEntry;
+
 export type ListName = 'history' | 'saved';

@@ -1,5 +1,12 @@
 import type { Surroundings } from '@/types/api';
-import type { Annotation, HistoryEntry, ListName, SavedEntry, Snapshot } from '@/types/snapshot';
+import type {
+  Annotation,
+  HistoryEntry,
+  ListEntry,
+  ListName,
+  SavedEntry,
+  Snapshot,
+} from '@/types/snapshot';
 import { buildMapGeometry, summarizeSnapshot } from '@/utils/snapshot';
 
 import { ChunkedIndex, type IndexListener } from './chunked-index';
@@ -101,7 +108,7 @@ export class ParcelRepository {
   }
 
   /** Undoes `removeEntry`. */
-  restoreEntry(entry: HistoryEntry | SavedEntry): Promise<void> {
+  restoreEntry(entry: ListEntry): Promise<void> {
     return this.runOperation(async () => {
       const parcelId = entry.parcel.id;
       if ('savedAt' in entry) await this.lists.saved.set(parcelId, entry);

@@ -1,0 +1,9 @@
+export { listRowBadges } from './badges';
+export { filterEntries } from './filter';
+export {
+  buildListItems,
+  getEntryTimestamp,
+  getListName,
+  type ListItem,
+  type ListRow,
+} from './items';
