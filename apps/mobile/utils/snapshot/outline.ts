@@ -2,7 +2,7 @@ import simplify from 'simplify-js';
 
 import type { Parcel, Position } from '@/types/api';
 import type { SavedEntry } from '@/types/snapshot';
-import { listPolygonParts } from '@/utils/map/polygons';
+import { listPolygonParts } from '@/utils/map/shapes';
 
 export const THUMBNAIL_VIEW_SIZE = 99;
 export const MAX_THUMBNAIL_VERTEX_COUNT = 40;
