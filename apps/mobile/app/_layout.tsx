@@ -13,6 +13,7 @@ import { useAccountRefresh } from '@/hooks/useAccountRefresh';
 import { useAppStart } from '@/hooks/useAppStart';
 import { useJurisdictionCleanup } from '@/hooks/useJurisdictionCleanup';
 import { useParcelStorage } from '@/hooks/useParcelStorage';
+import { useLiveUpdates } from '@/hooks/useLiveUpdates';
 import { useSessionStore } from '@/stores/session.store';
 import { colors } from '@/theme';
 
@@ -24,6 +25,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 function RootStack(): ReactElement {
   const status = useSessionStore((state) => state.status);
   useAccountRefresh();
+  useLiveUpdates();
   useParcelStorage();
   useJurisdictionCleanup();
 
@@ -31,8 +33,11 @@ function RootStack(): ReactElement {
     <Stack screenOptions={{ headerShown: false, contentStyle: styles.root }}>
       <Stack.Protected guard={status !== 'signedOut'}>
         <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="language" />
         <Stack.Screen name="parcel/[id]/index" />
         <Stack.Screen name="parcel/[id]/map" />
+        <Stack.Screen name="plans" />
+        <Stack.Screen name="sources" />
       </Stack.Protected>
       <Stack.Protected guard={status !== 'signedIn'}>
         <Stack.Screen name="sign-in" />
