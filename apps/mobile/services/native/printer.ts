@@ -2,7 +2,7 @@ import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
 import { printAsync, printToFileAsync } from 'expo-print';
 
-import { fonts } from '@/theme';
+import { FONT_ASSETS } from '@/theme/font-assets';
 import type { Printer } from '@/types/services';
 import { embedFonts, type ReportFontFamily } from '@/utils/export/report/fonts';
 
@@ -10,16 +10,8 @@ const US_LETTER_POINTS = { width: 612, height: 792 };
 // iOS rejects with this code when the user closes the print dialog without printing.
 const PRINT_DISMISSED_CODE = 'ERR_PRINT_INCOMPLETE';
 
-const FONT_MODULES: Record<ReportFontFamily, number> = {
-  [fonts.displayHeavy]: require('@/assets/fonts/BricolageGrotesque-ExtraBold.ttf'),
-  [fonts.body]: require('@/assets/fonts/PlusJakartaSans-Medium.ttf'),
-  [fonts.bodyBold]: require('@/assets/fonts/PlusJakartaSans-Bold.ttf'),
-  [fonts.mono]: require('@/assets/fonts/JetBrainsMono-Medium.ttf'),
-  [fonts.monoBold]: require('@/assets/fonts/JetBrainsMono-Bold.ttf'),
-};
-
 async function readFontBase64(family: ReportFontFamily): Promise<string> {
-  const { localUri } = await Asset.fromModule(FONT_MODULES[family]).downloadAsync();
+  const { localUri } = await Asset.fromModule(FONT_ASSETS[family]).downloadAsync();
   if (localUri === null) {
     throw new Error(`font asset family=${family} has no localUri`);
   }

@@ -1,6 +1,7 @@
 import type { Locale } from '@/i18n/types';
 import type { Tone } from '@/theme/colors';
 import type { Parcel, Risk, Surroundings, ZoneShape } from '@/types/api';
+import type { Snapshot } from '@/types/snapshot';
 import { formatArea, formatDate, formatTareas } from '@/utils/format';
 import {
   areAllZoneTypesChecked,
@@ -21,6 +22,13 @@ export interface ExportSubject {
   /** The last refresh no longer found the parcel in the Registry. */
   isGone: boolean;
   otherMatchCount: number;
+}
+
+export function createExportSubject(
+  { parcel, risk, isGone, otherMatches }: Snapshot,
+  surroundings: Surroundings | null,
+): ExportSubject {
+  return { parcel, risk, surroundings, isGone, otherMatchCount: otherMatches.length };
 }
 
 export interface Warning {

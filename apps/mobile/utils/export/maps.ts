@@ -101,7 +101,7 @@ function buildMapSvg(
   { surroundings }: ExportSubject,
   viewport: Viewport,
   id: string,
-  parcelLayer: string,
+  overlay: string,
 ): string {
   const northArrow = layOutNorthArrow(viewport, SYMBOL_MARGIN);
   const scaleBar = layOutScaleBar(viewport, SYMBOL_MARGIN);
@@ -111,15 +111,18 @@ function buildMapSvg(
   return wrapInSvg(
     viewport,
     (surroundings === null ? '' : drawSurroundings(surroundings, viewport, id)) +
-      parcelLayer +
-      drawUtmTicks(viewport) +
+      overlay +
       backings.join('') +
       drawSymbols(northArrow, scaleBar),
   );
 }
 
 /** Draws the parcel with its numbered vertices over its neighbors and zones. */
-export function buildCloseUpSvg(subject: ExportSubject, size: Size): string {
+export function buildCloseUpSvg(
+  subject: ExportSubject,
+  size: Size,
+  { hasTicks = true } = {},
+): string {
   const layout = layOutDiagram(subject.parcel, {
     ...size,
     padding: CLOSE_UP_PADDING,
@@ -127,7 +130,8 @@ export function buildCloseUpSvg(subject: ExportSubject, size: Size): string {
   });
   const paint = getParcelPaint(subject.parcel);
   const parcelLayer = drawOutline(layout.outlinePath, paint) + drawVertices(layout, paint);
-  return buildMapSvg(subject, layout.viewport, 'close-up', parcelLayer);
+  const ticks = hasTicks ? drawUtmTicks(layout.viewport) : '';
+  return buildMapSvg(subject, layout.viewport, 'close-up', parcelLayer + ticks);
 }
 
 function createCenteredBounds([easting, northing]: Position, { width, height }: Size): UtmBounds {
@@ -177,5 +181,10 @@ export function buildWideViewSvg(subject: ExportSubject, size: Size): string {
     buildPath(listRingPositions(parcel), viewport),
     getParcelPaint(parcel),
   );
-  return buildMapSvg(subject, viewport, 'wide-view', outline + drawHighlight(parcel, viewport));
+  return buildMapSvg(
+    subject,
+    viewport,
+    'wide-view',
+    outline + drawHighlight(parcel, viewport) + drawUtmTicks(viewport),
+  );
 }

@@ -1,0 +1,157 @@
+import type { Parcel, Position, Surroundings, UtmPolygon } from '@/types/api';
+import type { ExportSubject } from '@/utils/export';
+import { convertUtmToWgs84 } from '@/utils/geo/projection';
+
+import { createParcel, createRisk } from './fixtures';
+
+export const MARKUP_TEXT = 'PEÑA & <B>HIGÜEY</B>';
+
+/** Moves meters from the local origin to UTM 19N, at coordinates that are not round. */
+function toUtm(ring: number[][]): Position[] {
+  return ring.map(([east, north]) => [402000.123 + east, 2042000.456 + north]);
+}
+
+/** Returns clockwise corners. */
+export function createBox(west: number, south: number, east: number, north: number) {
+  return [
+    [west, north],
+    [east, north],
+    [east, south],
+    [west, south],
+  ];
+}
+
+export function createWavyRing(vertexCount: number) {
+  return Array.from({ length: vertexCount }, (_, index) => {
+    const angle = (2 * Math.PI * index) / vertexCount;
+    const radiusM = 200 + 30 * Math.cos(5 * angle) + 4 * Math.cos(37 * angle);
+    return [radiusM * Math.sin(angle), radiusM * Math.cos(angle)];
+  });
+}
+
+function computeRingAreaM2(ring: number[][]) {
+  const doubleAreaM2 = ring.reduce((sum, [east, north], index) => {
+    const [nextEast, nextNorth] = ring[(index + 1) % ring.length];
+    return sum + east * nextNorth - nextEast * north;
+  }, 0);
+  return Math.abs(doubleAreaM2) / 2;
+}
+
+/** Builds a parcel from parts of rings in local meters; a part's later rings are its holes. */
+export function createShapedParcel(parts: number[][][][], overrides: Partial<Parcel> = {}): Parcel {
+  const rings = [];
+  const sides = [];
+  const coordinates = parts.map(() => []);
+  let areaM2 = 0;
+  parts.forEach((part, partIndex) => {
+    part.forEach((ring, ringIndex) => {
+      const offset = sides.length;
+      const single = createParcel({}, toUtm(ring));
+      const vertices = single.rings[0].vertices.map((vertex) => ({
+        ...vertex,
+        number: vertex.number + offset,
+      }));
+      rings.push({ partIndex, isHole: ringIndex > 0, vertices });
+      sides.push(
+        ...single.sides.map((side) => ({
+          ...side,
+          from: side.from + offset,
+          to: side.to + offset,
+        })),
+      );
+      coordinates[partIndex].push(single.polygon.coordinates[0]);
+      areaM2 += computeRingAreaM2(ring) * (ringIndex > 0 ? -1 : 1);
+    });
+  });
+  const [easting, northing] = toUtm([[0, 0]])[0];
+  return createParcel({
+    rings,
+    sides,
+    polygon:
+      parts.length === 1
+        ? { type: 'Polygon', coordinates: coordinates[0] }
+        : { type: 'MultiPolygon', coordinates },
+    officialAreaM2: areaM2,
+    computedAreaM2: areaM2,
+    interiorPoint: convertUtmToWgs84({ easting, northing }),
+    ...overrides,
+  });
+}
+
+/** Shapes that strain a layout. Each contains the local origin. */
+export const SHAPES = {
+  pentagon: createShapedParcel([
+    [
+      [
+        [9, 21],
+        [18, 7],
+        [19, -8],
+        [-10, -18],
+        [-20, 12],
+      ],
+    ],
+  ]),
+  hole: createShapedParcel([[createBox(-20, -30, 60, 30), createBox(15, -10, 40, 12)]]),
+  multipolygon: createShapedParcel([[createBox(-15, -15, 15, 15)], [createBox(40, -35, 65, -5)]]),
+  sliver: createShapedParcel([
+    [
+      [
+        [150, 40.3],
+        [150.2, 39.7],
+        [-150, -40.3],
+        [-150.2, -39.7],
+      ],
+    ],
+  ]),
+  '1,000 vertices': createShapedParcel([[createWavyRing(1000)]]),
+  '50 ha': createShapedParcel([[createBox(-250, -500, 250, 500)]]),
+  '5 m²': createShapedParcel([[createBox(-1.25, -1, 1.25, 1)]]),
+};
+
+function createClosedBox(west: number, south: number, east: number, north: number): UtmPolygon {
+  const corners = toUtm(createBox(west, south, east, north));
+  return [[...corners, corners[0]]];
+}
+
+/** Builds a square view with two neighbors and a zone of each type. */
+export function createSurroundings(
+  overrides: Partial<Surroundings> = {},
+  radiusM = 250,
+): Surroundings {
+  const [[minEasting, minNorthing], [maxEasting, maxNorthing]] = toUtm([
+    [-radiusM, -radiusM],
+    [radiusM, radiusM],
+  ]);
+  return {
+    bounds: { minEasting, minNorthing, maxEasting, maxNorthing },
+    neighbors: [createClosedBox(-60, -20, -25, 15), createClosedBox(-60, 15, -25, 50)],
+    hasAllNeighbors: true,
+    zones: [
+      {
+        zoneType: 'protected',
+        zoneName: 'Reserva de muestra',
+        polygons: [createClosedBox(-radiusM, 8, 40, radiusM)],
+      },
+      { zoneType: 'buffer', zoneName: null, polygons: [createClosedBox(40, 30, 120, radiusM)] },
+      {
+        zoneType: 'flood',
+        zoneName: 'Río Ozama',
+        polygons: [createClosedBox(-radiusM, -160, radiusM, -90)],
+      },
+    ],
+    checkedZoneTypes: ['protected', 'buffer', 'flood'],
+    fetchedAt: '2027-01-10T14:42:00Z',
+    ...overrides,
+  };
+}
+
+export function createSubject(overrides: Partial<ExportSubject> = {}): ExportSubject {
+  return {
+    parcel: createParcel(),
+    risk: createRisk(),
+    surroundings: createSurroundings(),
+    isGone: false,
+    otherMatchCount: 0,
+    ...overrides,
+  };
+}
