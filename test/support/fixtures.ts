@@ -7,6 +7,7 @@ import type { Language } from '@/types/api';
 import { AppDriver } from './app';
 import { ConsoleMonitor } from './console';
 import { Inbox } from './inbox';
+import { PortalControl } from './portal';
 import { SourceControl } from './sources';
 import { TestUser } from './user';
 
@@ -22,6 +23,7 @@ interface Fixtures {
   app: AppDriver;
   inbox: Inbox;
   sources: SourceControl;
+  portal: PortalControl;
   consoleMonitor: ConsoleMonitor;
 }
 
@@ -39,6 +41,14 @@ export const test = base.extend<TestOptions & Fixtures>({
       const sources = new SourceControl(request);
       await sources.reset();
       await provide(sources);
+    },
+    { auto: true },
+  ],
+  portal: [
+    async ({ request }, provide) => {
+      const portal = new PortalControl(request);
+      await portal.setBehavior({});
+      await provide(portal);
     },
     { auto: true },
   ],

@@ -34,15 +34,24 @@ interface DocumentsState {
   selectUser(userId: string | null): Promise<void>;
   runSearch(designation: string): Promise<void>;
   /** Forgets the results and removes their previews. Downloads stay. */
-  clearSearch(): Promise<void>;
+  clearSearch(): void;
   /** Returns the URI of the downloaded copy, or else of a preview fetched from the portal. */
   openDocument(document: JurisdictionDocument): Promise<string>;
   download(document: JurisdictionDocument): Promise<void>;
   deleteDownload(document: JurisdictionDocument): Promise<void>;
 }
 
-export function isSameDocument(first: JurisdictionDocument, second: JurisdictionDocument): boolean {
-  return first.documentRef === second.documentRef && first.designation === second.designation;
+export type DocumentKey = Pick<JurisdictionDocument, 'documentRef' | 'designation'>;
+
+function hasKey(document: DocumentKey, key: DocumentKey): boolean {
+  return document.documentRef === key.documentRef && document.designation === key.designation;
+}
+
+export function findDocument<Document extends DocumentKey>(
+  documents: Document[],
+  key: DocumentKey,
+): Document | undefined {
+  return documents.find((document) => hasKey(document, key));
 }
 
 export const useJurisdictionDocumentsStore = create<DocumentsState>((set, get) => {
@@ -62,7 +71,7 @@ export const useJurisdictionDocumentsStore = create<DocumentsState>((set, get) =
   }
 
   function listOtherDownloads(document: JurisdictionDocument): DownloadedDocument[] {
-    return get().downloads.filter((download) => !isSameDocument(download, document));
+    return get().downloads.filter((download) => !hasKey(download, document));
   }
 
   return {
@@ -72,9 +81,8 @@ export const useJurisdictionDocumentsStore = create<DocumentsState>((set, get) =
     lastFetch: null,
 
     async selectUser(userId) {
-      const cleared = get().clearSearch();
+      get().clearSearch();
       set({ userId, downloads: [] });
-      await cleared;
       const downloads = userId === null ? [] : await listDownloads(userId);
       if (get().userId === userId) set({ downloads });
     },
@@ -93,15 +101,16 @@ export const useJurisdictionDocumentsStore = create<DocumentsState>((set, get) =
       if (get().search === pendingSearch) set({ search });
     },
 
-    async clearSearch() {
+    clearSearch() {
       const { userId } = get();
       set({ search: null, lastFetch: null });
-      if (userId !== null) await removePreviews(userId);
+      if (userId === null) return;
+      removePreviews(userId).catch((error) => console.warn('Preview removal failed', error));
     },
 
     async openDocument(document) {
       const userId = getUserId();
-      const isDownloaded = get().downloads.some((download) => isSameDocument(download, document));
+      const isDownloaded = findDocument(get().downloads, document) !== undefined;
       const downloadUri = isDownloaded ? await getDownloadUri(userId, document) : null;
       return downloadUri ?? writePreview(userId, document, await fetchPdf(userId, document));
     },

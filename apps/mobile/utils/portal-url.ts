@@ -1,13 +1,3 @@
-/** Validates the store build's portal setting. Unset is null; anything but HTTPS throws. */
-export function parsePortalUrl(setting: string | undefined): string | null {
-  const url = setting?.trim();
-  if (!url) return null;
-  if (!/^https:\/\/[^\s/?#@]+(\/[^\s?#]*)?$/.test(url)) {
-    throw new Error(`EXPO_PUBLIC_PORTAL_URL=${url} is not an https:// base URL`);
-  }
-  return url;
-}
-
 /** Resolves a path or an absolute URL against the portal's base URL. */
 export function resolvePortalUrl(
   portalUrl: string,
