@@ -34,10 +34,12 @@ function RootStack(): ReactElement {
       <Stack.Protected guard={status !== 'signedOut'}>
         <Stack.Screen name="(tabs)" />
         <Stack.Screen name="language" />
+        <Stack.Screen name="parcel/[id]/export" />
         <Stack.Screen name="parcel/[id]/index" />
         <Stack.Screen name="parcel/[id]/map" />
         <Stack.Screen name="plans" />
         <Stack.Screen name="sources" />
+        <Stack.Screen name="jurisdiction" />
       </Stack.Protected>
       <Stack.Protected guard={status !== 'signedIn'}>
         <Stack.Screen name="sign-in" />
