@@ -155,3 +155,45 @@ export function createSubject(overrides: Partial<ExportSubject> = {}): ExportSub
     ...overrides,
   };
 }
+
+const LONG_TEXT = `A 200 M DEL CRUCE "LA OTRA BANDA", FRENTE A LOS SUCESORES DE ${MARKUP_TEXT}. `;
+
+/** Content that strains the report's pages. */
+export const DEMANDING_SUBJECTS = {
+  'an annulled parcel with every warning': createSubject({
+    parcel: createParcel({ status: 'annulled', officialAreaM2: 1200 }),
+    isGone: true,
+    otherMatchCount: 2,
+    surroundings: createSurroundings({ hasAllNeighbors: false, checkedZoneTypes: [], zones: [] }),
+    risk: createRisk({ checkedZoneTypes: ['protected'] }),
+  }),
+  'a Law 1542 parcel with no risk or surroundings': createSubject({
+    parcel: createParcel({
+      status: 'historical',
+      legalLayer: 'law_1542',
+      designation: null,
+      officialAreaM2: null,
+    }),
+    risk: null,
+    surroundings: null,
+  }),
+  'very long texts': createSubject({
+    parcel: createParcel({
+      designation: null,
+      parcelNumber: 'W'.repeat(120),
+      municipality: LONG_TEXT.repeat(2),
+      references: `${LONG_TEXT.repeat(60)}FIN`,
+      officialAreaM2: 98_765_432.1,
+    }),
+  }),
+  'many zones': createSubject({
+    risk: createRisk({
+      overlaps: Array.from({ length: 30 }, (_, index) => ({
+        zoneType: (['protected', 'buffer', 'flood'] as const)[index % 3],
+        zoneName: `Zona ${index + 1} ${LONG_TEXT.repeat(index === 7 ? 12 : index % 2)}`,
+        affectedM2: 12_345_678,
+        affectedPct: index * 3,
+      })),
+    }),
+  }),
+};

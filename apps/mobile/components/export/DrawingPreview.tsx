@@ -1,10 +1,10 @@
 import { useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SvgXml } from 'react-native-svg';
 
 import { Card, Text } from '@/components/ui';
 import { useElementSize } from '@/hooks/useElementSize';
+import { useLocale } from '@/hooks/useLocale';
 import { colors, spacing } from '@/theme';
 import { buildCloseUpSvg, getFileName, getFileStem, type ExportSubject } from '@/utils/export';
 
@@ -22,13 +22,13 @@ function removeNeighbors(subject: ExportSubject): ExportSubject {
 }
 
 export function DrawingPreview({ subject, format }: DrawingPreviewProps): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useLocale();
   const { size, onLayout } = useElementSize();
   const xml = useMemo(() => {
     if (size.width === 0) return null;
     const content = format === 'dxf' ? subject : removeNeighbors(subject);
-    return buildCloseUpSvg(content, size, { hasTicks: false });
-  }, [subject, format, size]);
+    return buildCloseUpSvg(content, size, { t, language }, { hasTicks: false });
+  }, [subject, format, size, t, language]);
 
   return (
     <PreviewSection>

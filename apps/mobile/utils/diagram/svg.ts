@@ -25,7 +25,7 @@ interface TextStyle {
   rotationDeg?: number;
 }
 
-function formatPoint({ x, y }: Point): string {
+export function formatPoint({ x, y }: Point): string {
   return `${x.toFixed(1)} ${y.toFixed(1)}`;
 }
 

@@ -1,20 +1,26 @@
 import { mapColors, tones, zoneColors } from '@/theme/colors';
 import type { Surroundings, UtmBounds, UtmPolygon, ZoneType } from '@/types/api';
-import { buildPath, projectPosition, type Size, type Viewport } from '@/utils/diagram';
+import {
+  buildPath,
+  drawText,
+  formatPoint,
+  projectPosition,
+  type Size,
+  type Viewport,
+} from '@/utils/diagram';
 import { ZONE_TYPES } from '@/utils/parcel';
 
 const ZONE_FILL_OPACITY = 0.13;
+const MIN_LABELED_BAND_WIDTH = 44;
 
 /** Each zone type has its own line direction, so that a gray print tells them apart. */
-const HATCHES: Record<ZoneType, { slope: number; spacing: number; dashArray: string }> = {
-  protected: { slope: -1, spacing: 10, dashArray: 'none' },
-  buffer: { slope: 1, spacing: 10, dashArray: '2 3' },
-  flood: { slope: 0, spacing: 7, dashArray: '9 5' },
-};
+const HATCH_SLOPES: Record<ZoneType, number> = { protected: -1, buffer: 1, flood: 0 };
+const HATCH_SPACING = 7;
 
 /** Draws lines under a clip path, because PDF engines turn an SVG pattern into a bitmap. */
 function drawHatch(zoneType: ZoneType, { width, height }: Size, clipId: string): string {
-  const { slope, spacing, dashArray } = HATCHES[zoneType];
+  const slope = HATCH_SLOPES[zoneType];
+  const spacing = Math.round(HATCH_SPACING * Math.hypot(1, slope));
   const rise = slope * width;
   let path = '';
   for (let y = Math.min(0, -rise); y <= height + Math.max(0, -rise); y += spacing) {
@@ -22,7 +28,7 @@ function drawHatch(zoneType: ZoneType, { width, height }: Size, clipId: string):
   }
   return (
     `<path d="${path}" clip-path="url(#${clipId})" fill="none" stroke="${zoneColors[zoneType]}" ` +
-    `stroke-width="0.8" stroke-opacity="0.6" stroke-dasharray="${dashArray}"/>`
+    `stroke-width="0.8" stroke-opacity="0.6"/>`
   );
 }
 
@@ -52,22 +58,25 @@ export function drawNeighbors(paths: string[]): string {
 }
 
 /** Covers what lies outside `bounds`, where neither neighbors nor zones are known. */
-function drawUnknownArea(bounds: UtmBounds, viewport: Viewport): string {
+export function drawUnknownArea(bounds: UtmBounds, viewport: Viewport, label: string): string {
+  const { width, height } = viewport;
   const topLeft = projectPosition([bounds.minEasting, bounds.maxNorthing], viewport);
   const bottomRight = projectPosition([bounds.maxEasting, bounds.minNorthing], viewport);
-  const [left, top, right, bottom] = [topLeft.x, topLeft.y, bottomRight.x, bottomRight.y].map(
-    Math.round,
-  );
-  const frame = `M-9 -9H${viewport.width + 9}V${viewport.height + 9}H-9Z`;
+  const frame = `M-9 -9H${width + 9}V${height + 9}H-9Z`;
+  const opening = `M${formatPoint(topLeft)}H${bottomRight.x.toFixed(1)}V${bottomRight.y.toFixed(1)}H${topLeft.x.toFixed(1)}Z`;
+  const labelXs = topLeft.x < MIN_LABELED_BAND_WIDTH ? [] : [topLeft.x - 14, bottomRight.x + 14];
+  const { fill, text } = tones.neutral;
   return (
-    `<path d="${frame}M${left} ${top}H${right}V${bottom}H${left}Z" fill-rule="evenodd" ` +
-    `fill="${tones.neutral.border}" stroke="${tones.neutral.border}" stroke-width="3"/>`
+    `<path d="${frame}${opening}" fill-rule="evenodd" fill="${fill}" stroke="${mapColors.neighborLine}" stroke-width="2"/>` +
+    labelXs
+      .map((x) => drawText(label, { x, y: height / 2 }, { color: text, rotationDeg: -90 }))
+      .join('')
   );
 }
 
 /** Draws neighbors and zones. `idPrefix` must be unique within the document. */
 export function drawSurroundings(
-  { bounds, neighbors, zones }: Surroundings,
+  { neighbors, zones }: Surroundings,
   viewport: Viewport,
   idPrefix: string,
 ): string {
@@ -77,7 +86,5 @@ export function drawSurroundings(
     const polygons = zones.flatMap((zone) => (zone.zoneType === zoneType ? zone.polygons : []));
     return drawZone(zoneType, buildPaths(polygons), viewport, idPrefix);
   });
-  return (
-    drawNeighbors(buildPaths(neighbors)) + zoneLayers.join('') + drawUnknownArea(bounds, viewport)
-  );
+  return drawNeighbors(buildPaths(neighbors)) + zoneLayers.join('');
 }

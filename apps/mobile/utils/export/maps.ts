@@ -1,126 +1,65 @@
-import { colors, mapColors } from '@/theme/colors';
+import type { Locale } from '@/i18n/types';
 import type { Parcel, Position, UtmBounds } from '@/types/api';
 import {
   buildPath,
-  createCapsule,
   drawOutline,
   drawSymbols,
-  drawText,
   drawVertices,
   fitViewport,
   getBoundsCenter,
   getBoundsSize,
   getParcelBounds,
   getParcelPaint,
-  getRoundLength,
   layOutDiagram,
   layOutNorthArrow,
   layOutScaleBar,
   listRingPositions,
-  measureMonoText,
-  movePoint,
   projectPosition,
   wrapInSvg,
-  type Capsule,
-  type Point,
   type Size,
   type Viewport,
 } from '@/utils/diagram';
 
 import type { ExportSubject } from './content';
-import { drawSurroundings } from './map-layers';
+import { drawBacking, drawUtmGrid, drawUtmTicks } from './map-grid';
+import { drawSurroundings, drawUnknownArea } from './map-layers';
 
 const SYMBOL_MARGIN = 12;
-const TICK_LENGTH = 5;
-const TICK_FONT_SIZE = 9;
-const MAX_TICK_SPACING = 240;
-// Tick labels keep this far from the corners, which hold the north arrow and the scale bar.
-const TICK_CORNER_CLEARANCE = 72;
-const CLOSE_UP_PADDING = 56;
+const CLOSE_UP_PADDING = 58;
 const MIN_VISIBLE_PARCEL_SIZE = 14;
 // Pushes the edges along which the surroundings were clipped just outside the frame.
 const OVERSCAN = 6;
 // Without surroundings, the wide view spans this many times the parcel.
 const FALLBACK_EXTENT_RATIO = 3;
 
-/** Draws a white backing that keeps a label legible over hatching. */
-function drawBacking({ start, end, radius }: Capsule): string {
-  return (
-    `<path d="M${start.x.toFixed(1)} ${start.y.toFixed(1)}L${end.x.toFixed(1)} ${end.y.toFixed(1)}" ` +
-    `stroke="${mapColors.casing}" stroke-opacity="0.9" stroke-width="${2 * radius}" stroke-linecap="round"/>`
-  );
-}
-
-function drawTick(edgePoint: Point, text: string, isOnTopEdge: boolean): string {
-  const inwardAngle = isOnTopEdge ? Math.PI / 2 : 0;
-  const textAngle = inwardAngle - Math.PI / 2;
-  const center = movePoint(edgePoint, inwardAngle, TICK_LENGTH + 7);
-  const tickEnd = isOnTopEdge ? `v${TICK_LENGTH}` : `h${TICK_LENGTH}`;
-  return (
-    drawBacking(createCapsule(center, measureMonoText(text, TICK_FONT_SIZE) - 4, 6.5, textAngle)) +
-    `<path d="M${edgePoint.x.toFixed(1)} ${edgePoint.y.toFixed(1)}${tickEnd}" stroke="${colors.text}"/>` +
-    drawText(text, center, {
-      color: colors.textSecondary,
-      fontSize: TICK_FONT_SIZE,
-      rotationDeg: isOnTopEdge ? 0 : -90,
-    })
-  );
-}
-
-function listMultiples(step: number, minimum: number, maximum: number): number[] {
-  const firstIndex = Math.ceil(minimum / step);
-  const count = Math.floor(maximum / step) - firstIndex + 1;
-  return Array.from({ length: Math.max(0, count) }, (_, index) => (firstIndex + index) * step);
-}
-
-/** Marks round eastings on the top edge and round northings on the left edge. */
-function drawUtmTicks(viewport: Viewport): string {
-  const { minEasting, minNorthing, maxEasting, maxNorthing } = viewport.bounds;
-  const stepM = getRoundLength(MAX_TICK_SPACING / viewport.pixelsPerMeter);
-  const clearanceM = TICK_CORNER_CLEARANCE / viewport.pixelsPerMeter;
-  const decimals = Math.max(0, -Math.floor(Math.log10(stepM)));
-  return [
-    ...listMultiples(stepM, minEasting + clearanceM, maxEasting - clearanceM).map((easting) =>
-      drawTick(
-        projectPosition([easting, maxNorthing], viewport),
-        `${easting.toFixed(decimals)} E`,
-        true,
-      ),
-    ),
-    ...listMultiples(stepM, minNorthing + clearanceM, maxNorthing - clearanceM).map((northing) =>
-      drawTick(
-        projectPosition([minEasting, northing], viewport),
-        `${northing.toFixed(decimals)} N`,
-        false,
-      ),
-    ),
-  ].join('');
-}
-
-function buildMapSvg(
+function drawBackground(
   { surroundings }: ExportSubject,
   viewport: Viewport,
-  id: string,
-  overlay: string,
+  idPrefix: string,
+  { t }: Locale,
 ): string {
+  if (surroundings === null) return drawUtmGrid(viewport);
+  return (
+    drawSurroundings(surroundings, viewport, idPrefix) +
+    drawUnknownArea(surroundings.bounds, viewport, t('report.surroundings.noData'))
+  );
+}
+
+/** Stacks `layers` under the north arrow and the scale bar. */
+function buildMapSvg(viewport: Viewport, layers: string[]): string {
   const northArrow = layOutNorthArrow(viewport, SYMBOL_MARGIN);
   const scaleBar = layOutScaleBar(viewport, SYMBOL_MARGIN);
   const backings = [northArrow, scaleBar].map(({ extent }) =>
     drawBacking({ ...extent, radius: extent.radius + 4 }),
   );
-  return wrapInSvg(
-    viewport,
-    (surroundings === null ? '' : drawSurroundings(surroundings, viewport, id)) +
-      overlay +
-      backings.join('') +
-      drawSymbols(northArrow, scaleBar),
-  );
+  return wrapInSvg(viewport, [...layers, ...backings, drawSymbols(northArrow, scaleBar)].join(''));
 }
 
 /** Draws the parcel with its numbered vertices over its neighbors and zones. */
 export function buildCloseUpSvg(
   subject: ExportSubject,
   size: Size,
+  locale: Locale,
   { hasTicks = true } = {},
 ): string {
   const layout = layOutDiagram(subject.parcel, {
@@ -129,9 +68,12 @@ export function buildCloseUpSvg(
     symbolMargin: SYMBOL_MARGIN,
   });
   const paint = getParcelPaint(subject.parcel);
-  const parcelLayer = drawOutline(layout.outlinePath, paint) + drawVertices(layout, paint);
-  const ticks = hasTicks ? drawUtmTicks(layout.viewport) : '';
-  return buildMapSvg(subject, layout.viewport, 'close-up', parcelLayer + ticks);
+  return buildMapSvg(layout.viewport, [
+    drawBackground(subject, layout.viewport, 'close-up', locale),
+    drawOutline(layout.outlinePath, paint),
+    drawVertices(layout, paint),
+    hasTicks ? drawUtmTicks(layout.viewport) : '',
+  ]);
 }
 
 function createCenteredBounds([easting, northing]: Position, { width, height }: Size): UtmBounds {
@@ -174,17 +116,13 @@ function drawHighlight(parcel: Parcel, viewport: Viewport): string {
 }
 
 /** Draws the surrounding view. */
-export function buildWideViewSvg(subject: ExportSubject, size: Size): string {
+export function buildWideViewSvg(subject: ExportSubject, size: Size, locale: Locale): string {
   const { parcel } = subject;
   const viewport = fitWideViewport(subject, size);
-  const outline = drawOutline(
-    buildPath(listRingPositions(parcel), viewport),
-    getParcelPaint(parcel),
-  );
-  return buildMapSvg(
-    subject,
-    viewport,
-    'wide-view',
-    outline + drawHighlight(parcel, viewport) + drawUtmTicks(viewport),
-  );
+  return buildMapSvg(viewport, [
+    drawBackground(subject, viewport, 'wide-view', locale),
+    drawOutline(buildPath(listRingPositions(parcel), viewport), getParcelPaint(parcel)),
+    drawHighlight(parcel, viewport),
+    drawUtmTicks(viewport),
+  ]);
 }

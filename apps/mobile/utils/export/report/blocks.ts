@@ -23,11 +23,14 @@ const GLYPH_WIDTHS = new Map(
   Object.entries({
     ' IijlíÍ': 0.3,
     "'!(),.:;Jr1[]ft·²": 0.45,
-    'ahknsuvxyzáñúüEFLTZÉ-/27"': 0.6,
-    'bcdegopqéóBKPRSVXY345689<>': 0.7,
+    s: 0.55,
+    'ahknuvxyzáñúüEFLTZÉ-/27"': 0.6,
+    ceéPS35689: 0.65,
+    'bdgopqóBKRVXY4<>': 0.7,
     ADHNUÁÑÚÜ0: 0.75,
     'CGMOQwÓ&': 0.9,
     m: 0.95,
+    'W%—': 1.05,
   }).flatMap(([glyphs, width]) => Array.from(glyphs, (glyph) => [glyph, width] as const)),
 );
 const WIDEST_GLYPH_WIDTH = 1.3;
@@ -73,6 +76,11 @@ export function sumHeights(blocks: Block[]): number {
 
 export function joinBlocks(blocks: Block[]): string {
   return blocks.map((block) => block.html).join('');
+}
+
+/** Makes one block, which no page break divides. */
+export function mergeBlocks(blocks: Block[]): Block {
+  return { html: joinBlocks(blocks), height: sumHeights(blocks) };
 }
 
 /** Splits `blocks` in order into pages: one of `firstHeight`, then any number of `nextHeight`. */

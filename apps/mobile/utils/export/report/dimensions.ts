@@ -9,6 +9,7 @@ import {
   createHeading,
   createNote,
   joinBlocks,
+  mergeBlocks,
   paginateBlocks,
   sumHeights,
   type Block,
@@ -18,6 +19,8 @@ import { CONTENT_HEIGHT, CONTENT_WIDTH } from './styles';
 const ROW_HEIGHT = 20;
 const SECTION_GAP = 18;
 const DIAGRAM_HEIGHTS = { min: 380, max: 560 };
+// Enlarges the labels, which are sized for a phone.
+const DIAGRAM_SCALE = 1.2;
 const COLUMN_KEYS = [
   'vertex',
   'easting',
@@ -54,9 +57,15 @@ function createTableRows(parcel: Parcel, { t, language }: Locale): Block[] {
     const name = t(ring.isHole ? 'report.dimensions.hole' : 'report.dimensions.part', {
       partNumber: ring.partIndex + 1,
     });
-    const blocks = [createBlock('row', ROW_HEIGHT + 4, `<b>${name}</b>`), row];
-    return { html: joinBlocks(blocks), height: sumHeights(blocks) };
+    return mergeBlocks([createBlock('row', ROW_HEIGHT + 4, `<b>${name}</b>`), row]);
   });
+}
+
+function createDiagram(parcel: Parcel, maxHeight: number): Block {
+  const width = CONTENT_WIDTH / DIAGRAM_SCALE;
+  const height = getDiagramHeight(parcel, width, Math.floor(maxHeight / DIAGRAM_SCALE));
+  const svg = buildDiagramSvg(parcel, { width, height, padding: 46, symbolMargin: 10 });
+  return createBlock('frame diagram', Math.floor(height * DIAGRAM_SCALE), svg);
 }
 
 /** Builds the page with the diagram, and as many more as the vertex table needs. */
@@ -80,15 +89,8 @@ export function buildDimensionPages(parcel: Parcel, locale: Locale): string[] {
     freeHeight >= DIAGRAM_HEIGHTS.min
       ? Math.min(freeHeight, DIAGRAM_HEIGHTS.max)
       : DIAGRAM_HEIGHTS.max;
-  const height = getDiagramHeight(parcel, CONTENT_WIDTH, maxHeight);
-  const diagram = buildDiagramSvg(parcel, {
-    width: CONTENT_WIDTH,
-    height,
-    padding: 48,
-    symbolMargin: 12,
-  });
 
-  const firstStart = [heading, createBlock('frame', height, diagram), ...tableStart];
+  const firstStart = [heading, createDiagram(parcel, maxHeight), ...tableStart];
   const nextStart = [createHeading(t('report.continued', { title: tableTitle })), columnHeader];
   return paginateBlocks(
     rows,

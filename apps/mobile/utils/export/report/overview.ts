@@ -34,12 +34,14 @@ import {
 import { createRiskBlocks } from './risk-blocks';
 import { CONTENT_HEIGHT, CONTENT_WIDTH } from './styles';
 
-const REGISTRY_COLUMN_WIDTH = 376;
-const RISK_COLUMN_WIDTH = 316;
+const REGISTRY_COLUMN_WIDTH = 384;
+const RISK_COLUMN_WIDTH = 312;
 const FIELD_HEIGHT = 22;
 const TITLE_WIDTH = 440;
-const TITLE_FONT_SIZES = { min: 16, max: 32 };
-const MAP_HEIGHTS = { min: 250, max: 420 };
+const MIN_TITLE_FONT_SIZE = 16;
+const MAX_TITLE_FONT_SIZE = 32;
+const MAP_HEIGHTS = { min: 200, max: 420 };
+const CONTINUED_PAGE_MAP_HEIGHT = 280;
 const SECTION_GAP = 16;
 
 interface Column {
@@ -48,16 +50,16 @@ interface Column {
   blocks: Block[];
 }
 
-function clamp(value: number, { min, max }: { min: number; max: number }): number {
-  return Math.floor(Math.min(max, Math.max(min, value)));
-}
-
 /** The title and location may be cut short here, because the Registry fields repeat them whole. */
 function createIdentity(subject: ExportSubject, locale: Locale): Block {
   const { parcel } = subject;
   const { t } = locale;
   const title = getParcelTitle(parcel, t);
-  const titleFontSize = clamp(TITLE_WIDTH / measureMonoText(title, 1), TITLE_FONT_SIZES);
+  const fittingFontSize = Math.floor(TITLE_WIDTH / measureMonoText(title, 1));
+  const titleFontSize = Math.min(
+    MAX_TITLE_FONT_SIZE,
+    Math.max(MIN_TITLE_FONT_SIZE, fittingFontSize),
+  );
   const subtitle = [getParcelLocation(parcel), t(`parcel.legalLayer.${parcel.legalLayer}`)];
   const { areaM2, labelKey } = getDisplayArea(parcel);
   return createBlock(
@@ -86,7 +88,7 @@ function createFieldBlocks({ label, value, isReported }: RegistryField): Block[]
   const labelHtml = `<span class="secondary">${escapeMarkup(label)}</span>`;
   const formatValue = (html: string): string =>
     isReported ? `<b>${html}</b>` : `<span class="secondary">${html}</span>`;
-  if (measureText(`${label}  ${value}`, BODY_TEXT) <= REGISTRY_COLUMN_WIDTH) {
+  if (measureText(`${label} ${value}`, BODY_TEXT) <= REGISTRY_COLUMN_WIDTH) {
     return [createBlock('field', FIELD_HEIGHT, labelHtml + formatValue(escapeMarkup(value)))];
   }
   const lines = breakIntoLines(value, REGISTRY_COLUMN_WIDTH, BODY_TEXT);
@@ -131,9 +133,9 @@ function layOutColumns(columns: Column[], firstHeight: number, locale: Locale): 
   }));
   const pageCount = Math.max(...paginated.map(({ pages }) => pages.length));
   return Array.from({ length: pageCount }, (_, pageIndex) => {
-    const cells = paginated.map(
-      ({ width, pages }) => `<div style="width:${width}px">${pages[pageIndex] ?? ''}</div>`,
-    );
+    const cells = paginated
+      .filter(({ pages }) => pageIndex < pages.length)
+      .map(({ width, pages }) => `<div style="width:${width}px">${pages[pageIndex]}</div>`);
     return `<div class="spread">${cells.join('')}</div>`;
   });
 }
@@ -166,11 +168,16 @@ export function buildOverviewPages(subject: ExportSubject, locale: Locale): stri
   const sharedHeight = CONTENT_HEIGHT - sumHeights([...aboveMap, ...belowMap]);
   const columnHeight =
     HEADING_HEIGHT + Math.max(...columns.map(({ blocks }) => sumHeights(blocks)));
-  const mapHeight = clamp(sharedHeight - columnHeight, MAP_HEIGHTS);
+  // The map gives up height to keep both columns on one page, unless they overflow anyway.
+  const freeHeight = sharedHeight - columnHeight;
+  const mapHeight =
+    freeHeight >= MAP_HEIGHTS.min
+      ? Math.min(freeHeight, MAP_HEIGHTS.max)
+      : CONTINUED_PAGE_MAP_HEIGHT;
   const map = createBlock(
     'frame',
     mapHeight,
-    buildCloseUpSvg(subject, { width: CONTENT_WIDTH, height: mapHeight }),
+    buildCloseUpSvg(subject, { width: CONTENT_WIDTH, height: mapHeight }, locale),
   );
 
   return layOutColumns(columns, sharedHeight - mapHeight, locale).map((html, index) =>

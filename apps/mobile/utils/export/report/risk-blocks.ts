@@ -5,17 +5,25 @@ import { listRiskRows, type RiskRow } from '@/utils/parcel';
 
 import { listRiskNotes } from '../content';
 import { escapeMarkup } from '../text';
-import { BODY_TEXT, breakIntoLines, createBlock, createNote, type Block } from './blocks';
+import {
+  BODY_TEXT,
+  breakIntoLines,
+  createBlock,
+  createNote,
+  mergeBlocks,
+  type Block,
+} from './blocks';
 
 const TILE_COLUMN_WIDTH = 44;
 const ROW_HEIGHT = 49;
+const ROW_PADDING = 8;
 const BAR_HEIGHT = 10;
 const MAX_UNBROKEN_LINE_COUNT = 8;
 
 /** Stroked icons on a 24 by 24 grid. */
 const ICON_PATHS = {
   protected: 'M12 3l5.5 8H15l4.5 7h-15L9 11H6.5zM12 18v4',
-  buffer: 'M12 3l8 3v6c0 4.5-3.3 8-8 9.5C7.3 20 4 16.5 4 12V6z',
+  buffer: 'M12 3a9 9 0 1 0 0 18 9 9 0 0 0 0-18zM12 9a3 3 0 1 0 0 6 3 3 0 0 0 0-6z',
   flood:
     'M3 7q2.25-3 4.5 0t4.5 0 4.5 0 4.5 0M3 12.5q2.25-3 4.5 0t4.5 0 4.5 0 4.5 0M3 18q2.25-3 4.5 0t4.5 0 4.5 0 4.5 0',
   clear: 'M4.5 12.5l5 5 10-11',
@@ -42,19 +50,19 @@ function createOverlapBlocks(
 ): Block[] {
   const textWidth = width - TILE_COLUMN_WIDTH;
   const titleLines = breakIntoLines(title, textWidth, BODY_TEXT);
-  const detailLines = breakIntoLines(detail, textWidth, BODY_TEXT);
-  const firstLines = detailLines.slice(0, MAX_UNBROKEN_LINE_COUNT);
-  const bar = `<div class="bar"><div style="width:${Number(affectedPct)}%;background:${zoneColors[zoneType]}"></div></div>`;
-  const html =
-    `${drawTile(zoneType, zoneTones[zoneType])}<b>${titleLines.join('<br>')}</b>` +
-    `<div class="secondary">${firstLines.join('<br>')}</div>${bar}`;
-  const extraLineCount = titleLines.length + firstLines.length - 2;
-  return [
-    createBlock('risk', ROW_HEIGHT + BAR_HEIGHT + extraLineCount * BODY_TEXT.lineHeight, html),
-    ...detailLines
-      .slice(MAX_UNBROKEN_LINE_COUNT)
-      .map((line) => createBlock('risk-detail secondary', BODY_TEXT.lineHeight, line)),
+  const [firstLine, ...nextLines] = breakIntoLines(detail, textWidth, BODY_TEXT);
+  const fill = `<div style="width:${Number(affectedPct)}%;background:${zoneColors[zoneType]}"></div>`;
+  const blocks = [
+    createBlock(
+      'risk',
+      ROW_PADDING + (titleLines.length + 1) * BODY_TEXT.lineHeight,
+      `${drawTile(zoneType, zoneTones[zoneType])}<b>${titleLines.join('<br>')}</b>` +
+        `<div class="secondary">${firstLine}</div>`,
+    ),
+    ...nextLines.map((line) => createBlock('risk-detail secondary', BODY_TEXT.lineHeight, line)),
+    createBlock('risk-detail', BAR_HEIGHT + ROW_PADDING, `<div class="bar">${fill}</div>`),
   ];
+  return nextLines.length < MAX_UNBROKEN_LINE_COUNT ? [mergeBlocks(blocks)] : blocks;
 }
 
 function createRowBlocks(row: RiskRow, width: number): Block[] {

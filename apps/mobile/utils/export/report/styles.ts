@@ -66,9 +66,11 @@ footer .label { margin-left: 40px; white-space: nowrap; }
   border: 1px solid ${colors.chipBorder}; border-radius: 12px;
 }
 
+.diagram svg { width: 100%; height: 100%; }
+
 .field { display: flex; justify-content: space-between; padding-top: 3px; border-top: 1px solid ${colors.divider}; }
 .risk { position: relative; padding: 7px 0 0 44px; border-top: 1px solid ${colors.divider}; }
-.risk-detail { padding-left: 44px; }
+.risk-detail { display: flow-root; padding-left: 44px; }
 .risk-check { display: flex; justify-content: space-between; align-items: center; padding-top: 0; }
 .tile { position: absolute; top: 7px; left: 0; width: 34px; height: 34px; padding: 8px; border-radius: 10px; }
 .bar { height: 6px; margin-top: 4px; overflow: hidden; border-radius: 3px; background: ${colors.divider}; }

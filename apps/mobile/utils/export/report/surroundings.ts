@@ -107,6 +107,6 @@ export function buildSurroundingsPage(subject: ExportSubject, locale: Locale): s
     width: CONTENT_WIDTH,
     height: CONTENT_HEIGHT - sumHeights([heading, ...belowMap]),
   };
-  const map = createBlock('frame', mapSize.height, buildWideViewSvg(subject, mapSize));
+  const map = createBlock('frame', mapSize.height, buildWideViewSvg(subject, mapSize, locale));
   return joinBlocks([heading, map, ...belowMap]);
 }
