@@ -1,7 +1,9 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import type * as Leaflet from 'leaflet';
 
-import type { LatLon } from '@/types/api';
+import type { ErrorCode, LatLon } from '@/types/api';
+
+import { API_URL } from './environment';
 
 type MapElement = HTMLElement & { leafletMap: Leaflet.Map };
 
@@ -46,4 +48,24 @@ export function getMapCamera(page: Page): Promise<LatLon & { zoom: number }> {
     const { lat, lng } = map.getCenter();
     return { lat, lon: lng, zoom: map.getZoom() };
   });
+}
+
+export function getOutlines(page: Page): Locator {
+  return getMap(page).locator('.leaflet-polygons-1-pane path');
+}
+
+export async function waitForOutlines(page: Page): Promise<void> {
+  await expect(getOutlines(page).first()).toBeAttached();
+}
+
+/** Answers every lookup with an error, without the wait that the real one takes. */
+export async function failLookups(page: Page, status: number, code: ErrorCode): Promise<void> {
+  const headers = { 'Retry-After': '30', 'Access-Control-Expose-Headers': 'Retry-After' };
+  await page.route(`${API_URL}/parcels/lookup`, (route) =>
+    route.fulfill({
+      status,
+      json: { code, message: code },
+      headers: status === 429 ? headers : {},
+    }),
+  );
 }

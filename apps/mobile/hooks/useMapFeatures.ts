@@ -58,7 +58,13 @@ function useSavedFeatures({ viewport, onSavedPress }: MapFeatureOptions): Featur
   const { t } = useLocale();
   const saved = useParcelsStore((state) => state.saved);
   const boundedEntries = useMemo(
-    () => saved.map((entry) => ({ ...entry, bounds: computeBounds(entry.polygons.flat(2)) })),
+    () =>
+      saved.map((entry) => ({
+        ...entry,
+        // A parcel that has left the Registry must not look valid.
+        status: entry.parcel.isGone ? 'annulled' : entry.parcel.status,
+        bounds: computeBounds(entry.polygons.flat(2)),
+      })),
     [saved],
   );
 
@@ -69,10 +75,10 @@ function useSavedFeatures({ viewport, onSavedPress }: MapFeatureOptions): Featur
     const markedEntries = viewport.zoom < MIN_PARCEL_ZOOM ? items : [];
     return {
       polygons: buildSavedPolygons(
-        shapedEntries.map(({ parcel, polygons }) => ({ status: parcel.status, shapes: polygons })),
+        shapedEntries.map(({ status, polygons }) => ({ status, shapes: polygons })),
       ),
-      markers: markedEntries.map(({ parcel, label, interiorPoint }) => ({
-        ...buildSavedMarker(interiorPoint, getParcelColor(parcel.status), parcel.id),
+      markers: markedEntries.map(({ parcel, status, label, interiorPoint }) => ({
+        ...buildSavedMarker(interiorPoint, getParcelColor(status), parcel.id),
         label: t('map.savedParcel', { name: label || getParcelTitle(parcel, t) }),
         onPress: () => onSavedPress(parcel.id),
       })),

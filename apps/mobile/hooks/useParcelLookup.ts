@@ -74,7 +74,7 @@ function submitLookup(request: LookupRequest): void {
   }
 }
 
-function lookUp(request: LookupRequest): void {
+export function lookUp(request: LookupRequest): void {
   const { account } = useSessionStore.getState();
   if (account !== null && isBlockedByQuota(account, request)) {
     useLookupStore.getState().blockRequest(request);
