@@ -1,4 +1,105 @@
 import type es from '../es/search';
 import type { Translation } from '../types';
 
-export default {} satisfies Translation<typeof es>;
+export default {
+  title: 'Find a parcel',
+  submit: 'Look up parcel',
+  showOnMap: 'Show on the map',
+  clear: 'Clear',
+  emptyClipboard: 'There is no text to paste. Copy it first and allow pasting.',
+  methods: { coords: 'Coordinates', link: 'Map link', designation: 'Designation', utm: 'UTM 19N' },
+  fields: {
+    coords: { label: 'Latitude, longitude', placeholder: 'Type or paste here', paste: 'Paste' },
+    link: { label: 'Link or message', placeholder: 'Paste the link', paste: 'Paste' },
+    designation: { label: 'Positional number', placeholder: '12 digits', paste: 'Paste' },
+    easting: { label: 'Easting (X)', placeholder: 'In meters', paste: 'Paste X' },
+    northing: { label: 'Northing (Y)', placeholder: 'In meters', paste: 'Paste Y' },
+  },
+  preview: {
+    near: 'Near {{place}}',
+    approximate: 'Approximate point, near {{place}}',
+    designation: 'Complete positional designation',
+    unit: '{{unit}} is a condominium unit. The result is the whole parcel.',
+  },
+  approximations: {
+    viewport: 'The link has no pin, only the center of a map. Tap the parcel on the map.',
+    low_precision: 'It is not precise enough to mark one parcel. Tap the parcel on the map.',
+  },
+  corrections: {
+    swapped: 'The values were swapped, so we put them in order.',
+    missing_minus: 'The longitude was missing its minus sign, so we added it.',
+  },
+  causes: {
+    too_long: 'The text is over 4,000 characters. Paste only the location.',
+    multiple_points: 'There is more than one point here. Keep only the one to look up.',
+    unsupported_datum:
+      'These coordinates use another datum, such as NAD27, and would land on another parcel. Convert them to WGS84.',
+    outside_country: 'Point is outside the Dominican Republic',
+    coordinate_format: 'Enter latitude and longitude, such as 18.4861, -69.9312',
+    sexagesimal_overflow: 'Minutes and seconds must be less than 60.',
+    plus_code_locality:
+      'This short plus code repeats across the country. Add its municipality after the code.',
+    wrong_hemisphere:
+      'A letter or sign puts this point outside the country. Here latitude is north and longitude is west.',
+    missing_link: 'This text has no link. Copy the whole link and paste it here.',
+    unknown_site: 'No coordinates in this link',
+    name_only: 'No coordinates in this link',
+    route_without_destination: 'This link is a route, with no coordinates for its destination.',
+    multiple_links: 'There is more than one link here. Keep only the one to look up.',
+    utm_format: 'Enter the easting and northing in meters.',
+    easting_format: 'Enter the easting in meters, such as 402000.00',
+    northing_format: 'Enter the northing in meters, such as 2042000.00',
+    easting_range: 'Easting must be between 160,000 and 600,000.',
+    northing_range: 'Northing must be between 1,920,000 and 2,220,000.',
+    utm_zone: 'These coordinates are in another UTM zone. Convert them to zone 19N.',
+    digit_count: 'Enter 12 digits',
+    law_1542_name: 'Enter 12 digits',
+    multiple_designations: 'There is more than one designation here. Keep only the one to look up.',
+  },
+  shortLink: {
+    resolving: 'Opening the short link…',
+    offline: 'Connection needed to open a short link.',
+  },
+  pinHelp: {
+    title: 'Share a dropped pin',
+    open: 'Open the place in your map app.',
+    hold: 'Touch and hold the parcel until a pin appears.',
+    share: 'Tap Share and choose Lindero, or copy the link and paste it here.',
+  },
+  law1542: {
+    title: 'This looks like a Law 1542 parcel',
+    covered: 'These parcels have no positional designation. Find it on the map and tap it.',
+    notCovered:
+      'These parcels are not covered. If it has been resurveyed, look for the 12 digits on the new title.',
+  },
+  examples: {
+    title: 'You can also paste',
+    decimal: 'Decimal',
+    gps: 'GPS',
+    plusCode: 'Plus code',
+    google: 'Google Maps',
+    whatsapp: 'WhatsApp',
+    apple: 'Apple Maps',
+    waze: 'Waze',
+    grouped: 'In groups',
+    condominium: 'Condominium',
+    cad: 'CAD',
+    plan: 'Survey plan',
+  },
+  places: {
+    label: 'Place name',
+    placeholder: 'Town or province',
+    largest: 'Largest cities',
+    free: 'Choosing a place only moves the map. It is not a query.',
+    kinds: {
+      province: 'Province',
+      municipality: 'Municipality · {{province}}',
+      town: 'Town · {{province}}',
+      neighborhood: 'Neighborhood · {{province}}',
+    },
+    emptyTitle: 'We could not find that place',
+    emptyMessage: 'The list has no streets or businesses. Try the nearest municipality.',
+    openSearch: 'Search as a parcel',
+    openSearchHelp: 'You can check it before it counts as a query.',
+  },
+} satisfies Translation<typeof es>;

@@ -1,7 +1,7 @@
 import { removeUrls } from './links/url';
 import { createFailure, createSuccess, parseNormalized, type ParseResult } from './result';
 
-export const DESIGNATION_LENGTH = 12;
+const DESIGNATION_LENGTH = 12;
 
 export interface ParsedDesignation {
   designation: string;

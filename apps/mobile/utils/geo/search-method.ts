@@ -53,3 +53,8 @@ export function detectSearchMethod(text: string, currentMethod: SearchMethod): S
   }));
   return matches.reduce((best, match) => (match.strength > best.strength ? match : best)).method;
 }
+
+/** True when `text` holds coordinates, a link, a designation or a UTM pair, valid or not. */
+export function isSearchText(text: string): boolean {
+  return SEARCH_METHODS.some((method) => getMatchStrength(method, text) !== NO_MATCH);
+}

@@ -30,7 +30,8 @@ const PROVIDERS: { hostPattern?: RegExp; schemes?: string[]; read: LinkReader }[
 ];
 
 /** Matches host and path. The server follows redirects from these hosts only. */
-const SHORT_LINK_PATTERN = /^(?:maps\.app\.goo\.gl|goo\.gl\/maps|maps\.apple(?:\.com)?\/p)\/[^/]/i;
+const SHORT_LINK_PATTERN =
+  /^(?:maps\.app\.goo\.gl|goo\.gl\/maps|g\.co\/kgs|share\.google|maps\.apple\/p|binged\.it|her\.is)\/[^/]/i;
 /** Consent pages and click trackers, which carry the real link in a parameter. */
 const WRAPPER_HOST_PATTERNS = [
   GOOGLE_HOST_PATTERN,
