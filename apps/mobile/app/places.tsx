@@ -11,7 +11,9 @@ import { useMapStore } from '@/stores/map.store';
 import { useSearchStore } from '@/stores/search.store';
 import { colors } from '@/theme';
 import { isSearchText, type Place } from '@/utils/geo';
-import { REGION_ZOOM, TOWN_ZOOM } from '@/utils/map/camera';
+import { TOWN_ZOOM } from '@/utils/map/camera';
+
+const PROVINCE_ZOOM = 10;
 
 export default function PlacesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -24,7 +26,7 @@ export default function PlacesScreen(): ReactElement {
     Keyboard.dismiss();
     useMapStore
       .getState()
-      .showPoint(place, { zoom: place.kind === 'province' ? REGION_ZOOM : TOWN_ZOOM });
+      .showPoint(place, { zoom: place.kind === 'province' ? PROVINCE_ZOOM : TOWN_ZOOM });
     openMap();
   }
 
