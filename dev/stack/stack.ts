@@ -1,4 +1,5 @@
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
+import killTree from 'tree-kill';
 import waitOn from 'wait-on';
 
 import { createPortal } from '../../test/portal/server';
@@ -61,7 +62,13 @@ export async function runStack(options: StackOptions): Promise<void> {
   };
   const { commands, result } = concurrently(
     [...listServerCommands(options), worker, ...extraCommands],
-    { cwd: PROJECT_DIRECTORY, killOthersOn: ['failure', 'success'], prefixColors: 'auto' },
+    {
+      cwd: PROJECT_DIRECTORY,
+      killOthersOn: ['failure', 'success'],
+      prefixColors: 'auto',
+      // Ctrl-C already sends SIGINT to every process, and a second one makes uvicorn skip its shutdown.
+      kill: (pid) => killTree(pid, 'SIGTERM'),
+    },
   );
   const exited = result.catch(() => {
     throw new Error('A process failed; its output is above.');
