@@ -1,4 +1,4 @@
-import { openURL } from 'expo-linking';
+import * as Linking from 'expo-linking';
 import { useRouter } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function ParcelActions({ parcel }: { parcel: Parcel }): ReactElement {
   }
 
   function openInMaps(): void {
-    openURL(buildMapLink(parcel.interiorPoint)).catch(() =>
+    Linking.openURL(buildMapLink(parcel.interiorPoint)).catch(() =>
       showToast({ message: t('parcel.actions.openInMapsFailed'), isError: true }),
     );
   }
