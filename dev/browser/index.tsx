@@ -10,6 +10,7 @@ import type { Services } from '@/types/services';
 import { fakeBilling } from '../fakeBilling';
 import { browserFiles } from './files';
 import { browserCreateFormFile } from './form-file';
+import { useBrowserIncomingText } from './incoming-share';
 import { BrowserMapView } from './MapView';
 import { BrowserPdfView } from './PdfView';
 import { browserPrinter } from './printer';
@@ -26,7 +27,7 @@ const services: Services = {
   createFormFile: browserCreateFormFile,
   MapView: BrowserMapView,
   PdfView: BrowserPdfView,
-  useIncomingText: () => ({ text: null, clear: () => undefined }),
+  useIncomingText: useBrowserIncomingText,
 };
 
 registerRootComponent(() => <App services={services} />);

@@ -14,6 +14,7 @@ import { useAppStart } from '@/hooks/useAppStart';
 import { useJurisdictionCleanup } from '@/hooks/useJurisdictionCleanup';
 import { useParcelStorage } from '@/hooks/useParcelStorage';
 import { useLiveUpdates } from '@/hooks/useLiveUpdates';
+import { useIncomingLinks } from '@/hooks/useIncomingLinks';
 import { useSessionStore } from '@/stores/session.store';
 import { colors } from '@/theme';
 
@@ -25,6 +26,7 @@ export const unstable_settings = { anchor: '(tabs)' };
 function RootStack(): ReactElement {
   const status = useSessionStore((state) => state.status);
   useAccountRefresh();
+  useIncomingLinks();
   useLiveUpdates();
   useParcelStorage();
   useJurisdictionCleanup();
@@ -37,6 +39,7 @@ function RootStack(): ReactElement {
         <Stack.Screen name="parcel/[id]/export" />
         <Stack.Screen name="parcel/[id]/index" />
         <Stack.Screen name="parcel/[id]/map" />
+        <Stack.Screen name="places" />
         <Stack.Screen name="plans" />
         <Stack.Screen name="sources" />
         <Stack.Screen name="jurisdiction" />

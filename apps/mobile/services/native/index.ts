@@ -3,6 +3,7 @@ import type { Services } from '@/types/services';
 import { storeBilling } from './billing';
 import { nativeFiles } from './files';
 import { nativeCreateFormFile } from './form-file';
+import { useNativeIncomingText } from './incoming-share';
 import { NativeMapView } from './MapView';
 import { NativePdfView } from './PdfView';
 import { nativePrinter } from './printer';
@@ -18,5 +19,5 @@ export const nativeServices: Omit<Services, 'apiUrl' | 'portalUrl'> = {
   createFormFile: nativeCreateFormFile,
   MapView: NativeMapView,
   PdfView: NativePdfView,
-  useIncomingText: () => ({ text: null, clear: () => undefined }),
+  useIncomingText: useNativeIncomingText,
 };
