@@ -25,6 +25,9 @@ const createPlatformProject = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
     ...shared.moduleNameMapper,
+    // Metro bundles these from source; their precompiled files lack worklets.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src/index.ts',
   },
 });
