@@ -15,12 +15,16 @@ from lindero.events.router import router as events_router
 from lindero.events.schemas import ServerEvent
 from lindero.health import router as health_router
 from lindero.links.router import router as links_router
+from lindero.map.router import router as map_router
+from lindero.parcels.router import router as parcels_router
 from lindero.schemas import ErrorResponse
 from lindero.support.router import router as support_router
 
 ROUTERS = (
     auth_router,
     accounts_router,
+    parcels_router,
+    map_router,
     entitlements_router,
     links_router,
     support_router,

@@ -12,6 +12,7 @@ from lindero.events.hub import open_event_hub
 from lindero.logs import configure_logging
 from lindero.mail import Mailer
 from lindero.middleware import BodyLimitMiddleware, RequestContextMiddleware
+from lindero.parcels.registry import open_registry
 from lindero.settings import Settings
 from lindero.support.form import MAX_FORM_BYTES
 from lindero.support.router import SUPPORT_PATH
@@ -27,10 +28,12 @@ async def _open_resources(app: FastAPI) -> AsyncIterator[None]:
     async with (
         open_database(settings) as database,
         open_event_hub(settings) as event_hub,
+        open_registry(settings, database) as registry,
         app.state.short_link_transport,
     ):
         app.state.database = database
         app.state.event_hub = event_hub
+        app.state.registry = registry
         app.state.mailer = Mailer(settings)
         yield
 

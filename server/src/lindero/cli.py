@@ -17,6 +17,7 @@ from lindero.logs import configure_logging
 from lindero.models.entitlements import Plan
 from lindero.settings import DatabaseSettings, Settings
 from lindero.worker import run_worker
+from lindero.zones.sync import sync_zone_layers
 
 ResultT = TypeVar("ResultT")
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -60,6 +61,20 @@ def start_worker() -> None:
     settings = _load_settings(Settings)
     configure_logging(settings.log_level)
     asyncio.run(run_worker(settings))
+
+
+@cli.command()
+def sync_zones() -> None:
+    """Download every configured zone layer now. A layer that fails keeps its previous copy."""
+    settings = _load_settings(Settings)
+    configure_logging(settings.log_level)
+    failed_layer_count = _run_with_database(
+        settings, lambda database: sync_zone_layers(database, settings)
+    )
+    layer_count = len(settings.zone_layers)
+    if failed_layer_count:
+        _exit_with_error(f"{failed_layer_count} of {layer_count} zone layers failed")
+    typer.echo(f"synchronized {layer_count} zone layers")
 
 
 @cli.command()

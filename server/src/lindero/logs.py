@@ -42,6 +42,7 @@ def configure_logging(level: str) -> None:
                 # It warns at every interval while a long job is still running.
                 "apscheduler": {"level": "ERROR"},
                 "uvicorn": {"handlers": [], "propagate": True},
+                "uvicorn.error": {"level": "INFO" if level == "DEBUG" else level},
                 # RequestContextMiddleware writes the access log, with the request id.
                 "uvicorn.access": {"handlers": [], "propagate": False},
             },

@@ -17,13 +17,15 @@ from lindero.database import Database, open_database
 from lindero.entitlements.service import expire_entitlements
 from lindero.errors import LinderoError
 from lindero.mail import Mailer
+from lindero.parcels.cache import delete_expired_entries
 from lindero.rate_limits.service import delete_expired_counters
 from lindero.settings import Settings
 from lindero.support.delivery import deliver_tickets
+from lindero.zones.sync import refresh_due_zone_layers
 
 logger = structlog.get_logger()
 
-TICKET_INTERVAL = timedelta(seconds=5)
+POLL_INTERVAL = timedelta(seconds=5)
 EXPIRY_INTERVAL = timedelta(minutes=1)
 CLEANUP_INTERVAL = timedelta(minutes=10)
 
@@ -33,11 +35,13 @@ Job = partial[Coroutine[Any, Any, Any]]
 def list_jobs(database: Database, settings: Settings) -> list[tuple[Job, timedelta]]:
     ticket_recipient = settings.support_email or settings.smtp_sender
     return [
-        (partial(deliver_tickets, database, Mailer(settings), ticket_recipient), TICKET_INTERVAL),
+        (partial(refresh_due_zone_layers, database, settings), POLL_INTERVAL),
+        (partial(deliver_tickets, database, Mailer(settings), ticket_recipient), POLL_INTERVAL),
         (partial(expire_entitlements, database), EXPIRY_INTERVAL),
         (partial(delete_expired_codes, database), CLEANUP_INTERVAL),
         (partial(delete_expired_sessions, database), CLEANUP_INTERVAL),
         (partial(delete_expired_counters, database), CLEANUP_INTERVAL),
+        (partial(delete_expired_entries, database), CLEANUP_INTERVAL),
     ]
 
 
