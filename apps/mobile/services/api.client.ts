@@ -1,6 +1,6 @@
 import { type AxiosError, create, isCancel } from 'axios';
 
-import type { ErrorCode } from '@/types/api';
+import type { ErrorCode, ErrorResponse } from '@/types/api';
 
 import { getServices } from './registry';
 
@@ -31,7 +31,7 @@ export function getErrorCode(error: unknown): ApiErrorCode {
   return error instanceof ApiError ? error.code : 'internal_error';
 }
 
-type ErrorBody = { code?: ErrorCode; message?: string } | null;
+type ErrorBody = Partial<ErrorResponse> | null;
 
 function convertToApiError(error: AxiosError<ErrorBody>): ApiError {
   const { response, message } = error;

@@ -1,4 +1,4 @@
-import type { Account, Language } from '@/types/api';
+import type { Account, Language, VerifyCodeResponse } from '@/types/api';
 
 import { apiClient, buildAuthorizationHeader } from './api.client';
 
@@ -8,7 +8,7 @@ export async function requestSignInCode(email: string, language: Language): Prom
 
 /** Exchanges an e-mailed code for a session token. */
 export async function verifySignInCode(email: string, code: string): Promise<string> {
-  const response = await apiClient.post<{ token: string }>('/auth/verify', { email, code });
+  const response = await apiClient.post<VerifyCodeResponse>('/auth/verify', { email, code });
   return response.data.token;
 }
 

@@ -1,191 +1,48 @@
-export type Language = 'es' | 'en';
-export type ZoneType = 'protected' | 'buffer' | 'flood';
-export type ParcelStatus = 'approved' | 'historical' | 'annulled';
-export type LegalLayer = 'law_108_05' | 'law_1542';
-export type Plan = 'free' | 'basic' | 'professional';
-export type ErrorCode =
-  | 'invalid_request'
-  | 'invalid_email'
-  | 'unauthorized'
-  | 'invalid_code'
-  | 'rate_limited'
-  | 'email_delivery_failed'
-  | 'quota_exceeded'
-  | 'not_found'
-  | 'source_timeout'
-  | 'source_unavailable'
-  | 'receipt_rejected'
-  | 'link_not_allowed'
-  | 'link_unresolved'
-  | 'payload_too_large'
-  | 'invalid_attachment'
-  | 'service_unavailable'
-  | 'internal_error';
-export type Position = [number, number];
-export type UtmPolygon = Position[][];
-export interface LatLon {
-  lat: number;
-  lon: number;
-}
-export interface Vertex extends LatLon {
-  number: number;
-  easting: number;
-  northing: number;
-}
-export interface Ring {
-  partIndex: number;
-  isHole: boolean;
-  vertices: Vertex[];
-}
-export interface Side {
-  from: number;
-  to: number;
-  lengthM: number;
-  gridLengthM: number;
-  bearingDeg: number;
-}
-export interface Parcel {
-  id: string;
-  status: ParcelStatus;
-  designation: string | null;
-  parcelNumber: string | null;
-  districtCode: string | null;
-  caseNumber: string | null;
-  operationType: string | null;
-  officialAreaM2: number | null;
-  computedAreaM2: number;
-  polygon:
-    | { type: 'Polygon'; coordinates: Position[][] }
-    | { type: 'MultiPolygon'; coordinates: Position[][][] };
-  rings: Ring[];
-  sides: Side[];
-  interiorPoint: LatLon;
-  province: string | null;
-  municipality: string | null;
-  section: string | null;
-  locality: string | null;
-  references: string | null;
-  registrationDate: string | null;
-  operationDate: string | null;
-  legalLayer: LegalLayer;
-  directorate: string | null;
-  isDirectorateDerived: boolean;
-  titleRegistryOffice: string | null;
-  fetchedAt: string;
-}
-export interface ZoneTypeTotal {
-  zoneType: ZoneType;
-  affectedM2: number;
-  affectedPct: number;
-}
-export interface ZoneOverlap extends ZoneTypeTotal {
-  zoneName: string | null;
-}
-export interface Risk {
-  overlaps: ZoneOverlap[];
-  totals: ZoneTypeTotal[];
-  checkedZoneTypes: ZoneType[];
-  zoneDataUpdatedAt: string;
-  computedAt: string;
-}
-export interface ParcelMatch {
-  parcel: Parcel;
-  risk: Risk | null;
-}
-export interface Quota {
-  usedCount: number;
-  monthlyLimit: number | null;
-  remainingCount: number | null;
-  resetsAt: string;
-}
-export interface Entitlement {
-  plan: Plan;
-  status: 'active' | 'grace' | 'expired';
-  effectivePlan: Plan;
-  periodStart: string | null;
-  periodEnd: string | null;
-  monthlyLimit: number | null;
-}
-export interface Account {
-  id: string;
-  email: string;
-  language: Language;
-  createdAt: string;
-  entitlement: Entitlement;
-  quota: Quota;
-  periodDesignations: string[] | null;
-  coversLaw1542: boolean;
-}
-export interface PointLookupRequest extends LatLon {
-  method: 'tap' | 'coords' | 'link' | 'utm';
-  input: string;
-}
-export interface DesignationLookupRequest {
-  method: 'designation';
-  input: string;
-  designation: string;
-}
+import type { components } from './api.generated';
+
+type Schemas = components['schemas'];
+
+export type Account = Schemas['Account'];
+export type DesignationLookupRequest = Schemas['DesignationLookupRequest'];
+export type Entitlement = Schemas['Entitlement'];
+export type ErrorCode = Schemas['ErrorCode'];
+export type ErrorResponse = Schemas['ErrorResponse'];
+export type GeoBounds = Schemas['GeoBounds'];
+export type Language = Schemas['Language'];
+export type LatLon = Schemas['LatLon'];
+export type LegalLayer = Schemas['LegalLayer'];
+export type LookupResponse = Schemas['LookupResponse'];
+export type MapZone = Schemas['MapZone'];
+export type MapZonesResponse = Schemas['MapZonesResponse'];
+export type Outline = Schemas['Outline'];
+export type OutlinesResponse = Schemas['OutlinesResponse'];
+export type Parcel = Schemas['Parcel'];
+export type ParcelMatch = Schemas['ParcelMatch'];
+export type ParcelStatus = Schemas['ParcelStatus'];
+export type Plan = Schemas['Plan'];
+export type PointLookupRequest = Schemas['PointLookupRequest'];
+export type Quota = Schemas['Quota'];
+export type RefreshResponse = Schemas['RefreshResponse'];
+export type ResolveLinkResponse = Schemas['ResolveLinkResponse'];
+export type Ring = Schemas['Ring'];
+export type Risk = Schemas['Risk'];
+export type RiskResponse = Schemas['RiskResponse'];
+export type ServerEvent = Schemas['ServerEvent'];
+export type Side = Schemas['Side'];
+export type SupportTicketResponse = Schemas['SupportTicketResponse'];
+export type Surroundings = Schemas['Surroundings'];
+export type UtmBounds = Schemas['UtmBounds'];
+export type VerifyCodeResponse = Schemas['VerifyCodeResponse'];
+export type Vertex = Schemas['Vertex'];
+export type ZoneOverlap = Schemas['ZoneOverlap'];
+export type ZoneShape = Schemas['ZoneShape'];
+export type ZoneType = Schemas['ZoneType'];
+export type ZoneTypeTotal = Schemas['ZoneTypeTotal'];
+
 export type LookupRequest = PointLookupRequest | DesignationLookupRequest;
-export interface LookupResponse {
-  status: 'found' | 'not_found' | 'outside';
-  parcel: Parcel | null;
-  risk: Risk | null;
-  otherMatches: ParcelMatch[];
-  quota: Quota;
-}
-export interface RefreshResponse {
-  status: 'found' | 'gone';
-  parcel: Parcel | null;
-  risk: Risk | null;
-  otherMatches: ParcelMatch[];
-}
-export interface RiskResponse {
-  risk: Risk | null;
-}
-export interface UtmBounds {
-  minEasting: number;
-  minNorthing: number;
-  maxEasting: number;
-  maxNorthing: number;
-}
-export interface ZoneShape {
-  zoneType: ZoneType;
-  zoneName: string | null;
-  polygons: UtmPolygon[];
-}
-export interface Surroundings {
-  bounds: UtmBounds;
-  neighbors: UtmPolygon[];
-  hasAllNeighbors: boolean;
-  zones: ZoneShape[];
-  checkedZoneTypes: ZoneType[];
-  fetchedAt: string;
-}
-export interface GeoBounds {
-  west: number;
-  south: number;
-  east: number;
-  north: number;
-}
-export interface Outline {
-  key: string;
-  rings: Position[][];
-}
-export interface OutlinesResponse {
-  bounds: GeoBounds;
-  outlines: Outline[];
-  isComplete: boolean;
-}
-export interface MapZone {
-  zoneType: ZoneType;
-  zoneName: string | null;
-  polygons: Position[][][];
-}
-export interface MapZonesResponse {
-  bounds: GeoBounds;
-  zones: MapZone[];
-  checkedZoneTypes: ZoneType[];
-}
-export interface ServerEvent {
-  type: 'ready' | 'quota_changed' | 'entitlement_changed' | 'zones_changed';
-}
+
+/** [lon, lat] or [easting, northing]. */
+export type Position = [number, number];
+
+/** Closed rings of [easting, northing], the exterior first. */
+export type UtmPolygon = Position[][];
