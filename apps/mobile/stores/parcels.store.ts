@@ -39,7 +39,7 @@ interface ParcelsState extends ParcelLists {
   restoreEntry(entry: ListEntry): Promise<boolean>;
   clearList(listName: ListName): Promise<boolean>;
   /** Omits the snapshots that are missing or unreadable. */
-  readSavedSnapshots(): Promise<(Snapshot & Annotation)[]>;
+  readSavedSnapshots(): Promise<Snapshot[]>;
 }
 
 const UNLOADED_LISTS: ParcelLists = {
@@ -100,12 +100,9 @@ export const useParcelsStore = create<ParcelsState>((set, get) => ({
     const { repository } = useStorageStore.getState();
     if (repository === null) return [];
     const results = await Promise.all(
-      get().saved.map(async ({ parcel, label, note }) => {
-        const { snapshot } = await repository.readSnapshot(parcel.id);
-        return snapshot ? [{ ...snapshot, label, note }] : [];
-      }),
+      get().saved.map(({ parcel }) => repository.readSnapshot(parcel.id)),
     );
-    return results.flat();
+    return results.flatMap(({ snapshot }) => snapshot ?? []);
   },
 }));
 

@@ -27,21 +27,3 @@ export function createCircularParcel(vertexCount: number, radiusM = 500): Parcel
   });
   return createParcel({}, corners);
 }
-
-export const SURROUNDINGS = {
-  bounds: { minEasting: 401900, minNorthing: 2041900, maxEasting: 402100, maxNorthing: 2042100 },
-  neighbors: [
-    [
-      [
-        [402020, 2042012.5],
-        [402050, 2042012.5],
-        [402020, 2041987.5],
-        [402020, 2042012.5],
-      ],
-    ],
-  ],
-  hasAllNeighbors: true,
-  zones: [],
-  checkedZoneTypes: ['protected', 'buffer', 'flood'],
-  fetchedAt: '2027-01-10T14:42:00Z',
-};

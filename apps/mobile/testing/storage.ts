@@ -1,8 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { ParcelRepository } from '@/services/storage/parcel-repository';
+import { useStorageStore } from '@/stores/storage.store';
 
 const storeItems = jest.mocked(AsyncStorage.multiSet).getMockImplementation();
+
+/** The signed-in user's repository. */
+export function getRepository() {
+  return useStorageStore.getState().repository;
+}
 
 /** Opens a repository as an app start does. `lists` follows its listeners. */
 export async function openRepository(userId = 'user-1') {

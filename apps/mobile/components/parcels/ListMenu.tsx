@@ -2,17 +2,31 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog, IconButton, MenuRow, MenuSection, Sheet, showToast } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
+import { useSavedExport } from '@/hooks/useSavedExport';
+import type { CollectionFormat } from '@/services/export.service';
 import { useParcelsStore } from '@/stores/parcels.store';
 import type { ListName } from '@/types/snapshot';
+
+const EXPORT_OPTIONS = [
+  { format: 'kml', icon: 'public', tone: 'info' },
+  { format: 'dxf', icon: 'architecture', tone: 'violet' },
+] as const;
 
 /** The header's button and its actions: export all saved parcels, and delete all of a list. */
 export function ListMenu({ listName }: { listName: ListName }): ReactElement | null {
   const { t } = useLocale();
+  const canExport = useParcelsStore((state) => state.saved.length > 0);
   const canClear = useParcelsStore(
     (state) => state[listName].length + state.unreadableCounts[listName] > 0,
   );
   const clearList = useParcelsStore((state) => state.clearList);
+  const { isExporting, exportSaved } = useSavedExport();
   const [step, setStep] = useState<'closed' | 'menu' | 'confirming' | 'clearing'>('closed');
+
+  function startExport(format: CollectionFormat): void {
+    setStep('closed');
+    void exportSaved(format);
+  }
 
   async function confirmClear(): Promise<void> {
     setStep('clearing');
@@ -20,16 +34,28 @@ export function ListMenu({ listName }: { listName: ListName }): ReactElement | n
     setStep('closed');
   }
 
-  if (!canClear) return null;
+  if (!canExport && !canClear) return null;
   return (
     <>
       <IconButton
         icon="more-horiz"
         label={t('parcels.moreOptions')}
+        isLoading={isExporting}
         onPress={() => setStep('menu')}
       />
       <Sheet isOpen={step === 'menu'} title={t('parcels.title')} onClose={() => setStep('closed')}>
         <MenuSection>
+          {canExport &&
+            EXPORT_OPTIONS.map(({ format, icon, tone }) => (
+              <MenuRow
+                key={format}
+                icon={icon}
+                tone={tone}
+                label={t(`parcels.exportAll.${format}`)}
+                description={t(`parcels.exportAll.${format}Hint`)}
+                onPress={() => startExport(format)}
+              />
+            ))}
           {canClear && (
             <MenuRow
               icon="delete-outline"

@@ -2,13 +2,15 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { registerServices } from '@/services/registry';
 import { createFakeServices } from '@/testing';
-import { createCircularParcel, createTestSnapshot, SURROUNDINGS } from '@/testing/snapshots';
+import { createSurroundings } from '@/testing/shapes';
+import { createCircularParcel, createTestSnapshot } from '@/testing/snapshots';
 import { failWrites, openRepository, readRows, restoreWrites } from '@/testing/storage';
 
 const LOOKED_UP_AT = '2027-01-10T14:42:00.000Z';
 const ANDROID_ROW_LIMIT_BYTES = 2 * 1024 * 1024;
 const ANNOTATION = { label: 'Solar de Peña', note: 'Llamar el lunes' };
 
+const surroundings = createSurroundings();
 const snapshot = createTestSnapshot();
 const parcelId = snapshot.parcel.id;
 const listIds = (entries) => entries.map(({ parcel }) => parcel.id).sort();
@@ -92,7 +94,7 @@ describe('lists', () => {
 
   it('leaves no trace of a parcel once both lists are cleared', async () => {
     const { repository } = await openWithSavedParcel();
-    await repository.writeSurroundings(snapshot, SURROUNDINGS);
+    await repository.writeSurroundings(snapshot, surroundings);
     await repository.clearList('history');
     await repository.clearList('saved');
     expect(JSON.stringify(await readRows())).not.toContain(parcelId);
@@ -199,13 +201,13 @@ describe('a closed repository', () => {
 describe('surroundings', () => {
   it('read back for the same snapshot', async () => {
     const { repository } = await openWithSavedParcel();
-    await repository.writeSurroundings(snapshot, SURROUNDINGS);
-    expect(await repository.readSurroundings(snapshot)).toEqual(SURROUNDINGS);
+    await repository.writeSurroundings(snapshot, surroundings);
+    expect(await repository.readSurroundings(snapshot)).toEqual(surroundings);
   });
 
   it('do not apply to another boundary', async () => {
     const { repository } = await openWithSavedParcel();
-    await repository.writeSurroundings(snapshot, SURROUNDINGS);
+    await repository.writeSurroundings(snapshot, surroundings);
     const moved = { ...snapshot, parcel: createCircularParcel(5) };
     expect(await repository.readSurroundings(moved)).toBeNull();
   });
