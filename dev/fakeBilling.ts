@@ -9,6 +9,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addMonths } from 'date-fns/addMonths';
 import { format } from 'date-fns/format';
 
+import { showToast } from '@/components/ui/Toast';
 import type { BillingService, PaidPlan, PlanOffer } from '@/types/billing';
 import { toDominicanDate } from '@/utils/format';
 
@@ -79,7 +80,15 @@ export const fakeBilling: BillingService = {
     return receipt === null ? { status: 'nothingToRestore' } : { status: 'restored', receipt };
   },
 
+  /** The fake has no subscription page, so it acts as if the user had cancelled there. */
   async openManage() {
     throwIfSetToFail();
+    const receipt = await AsyncStorage.getItem(RECEIPT_KEY);
+    if (receipt === null) {
+      showToast({ message: 'Fake store: there is no subscription to cancel' });
+      return;
+    }
+    await AsyncStorage.setItem(RECEIPT_KEY, receipt.replace('"active"', '"expired"'));
+    showToast({ message: 'Fake store: subscription ended. Restore purchases to sync it' });
   },
 };
