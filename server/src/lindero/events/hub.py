@@ -84,7 +84,9 @@ class EventHub:
             self._is_listening.set()
             while True:
                 with suppress(TimeoutError):
-                    await asyncio.wait_for(is_terminated.wait(), KEEPALIVE_INTERVAL_SECONDS)
+                    # Not `wait_for`, which in Python 3.11 can swallow a cancellation.
+                    async with asyncio.timeout(KEEPALIVE_INTERVAL_SECONDS):
+                        await is_terminated.wait()
                 # Raises when the connection was closed, or was lost without being closed.
                 await connection.execute("SELECT 1")
         finally:
