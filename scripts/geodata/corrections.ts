@@ -13,6 +13,8 @@ export const MUNICIPALITY_ALIASES: Record<string, string[]> = {
   'Monte Cristi': ['Montecristi'],
   Neiba: ['Neyba'],
   'Pepillo Salcedo': ['Manzanillo'],
+  'San Juan de la Maguana': ['San Juan'],
+  'Santiago de los Caballeros': ['Santiago'],
   'Santo Domingo Norte': ['Villa Mella'],
 };
 

@@ -44,7 +44,7 @@ export default {
     missing_link: 'This text has no link. Copy the whole link and paste it here.',
     unknown_site: 'No coordinates in this link',
     name_only: 'No coordinates in this link',
-    route_without_destination: 'This link is a route, with no coordinates for its destination.',
+    route_without_destination: 'No coordinates in this link for the destination of its route.',
     multiple_links: 'There is more than one link here. Keep only the one to look up.',
     utm_format: 'Enter the easting and northing in meters.',
     easting_format: 'Enter the easting in meters, such as 402000.00',

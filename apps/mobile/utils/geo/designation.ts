@@ -9,8 +9,12 @@ export interface ParsedDesignation {
   unit: string | null;
 }
 
-const UNIT_SUFFIX = String.raw`(?: ?: ?|,? (?:apto|apt|apartamento|unidad|unit)\.? )((?=[a-z-]{0,8}\d)[a-z\d-]{1,16}|[a-z]{1,2}$)`;
-const WHOLE_TEXT_PATTERN = new RegExp(String.raw`^([\d\s-]{12,60}?)(?:${UNIT_SUFFIX})?$`, 'i');
+const UNIT_SUFFIX = String.raw`(?: ?: ?|-(?=[a-z])|,? (?:apto|apt|apartamento|unidad|unit)\.? )((?=[a-z-]{0,8}\d)[a-z\d-]{1,16}|[a-z]{1,2}$)`;
+const LABEL = String.raw`(?:(?:designaci[oó]n|designation|catastral|posicional|positional|no|n[uú]m(?:ero)?)[ .:#]{0,3}){0,4}`;
+const WHOLE_TEXT_PATTERN = new RegExp(
+  String.raw`^["'(*_]?${LABEL}([\d\s-]{12,60}?)(?:${UNIT_SUFFIX})?["')*_.,;]{0,3}$`,
+  'i',
+);
 // Inside a message, only equal groups count, so that a phone number and its neighbor do not add up.
 const GROUPED_DIGITS = [2, 3, 4, 6]
   .flatMap((groupLength) =>

@@ -22,6 +22,8 @@ export function normalizeInput(text: string): string {
       .replace(/[“”„″ʺ¨˝]/g, '"')
       .normalize('NFKC')
       .replace(/''/g, '"')
+      // Surveyors write 10".5 for 10.5".
+      .replace(/(\d)([°'"])(\.\d+)/g, '$1$3$2')
       .replace(/[\u2010-\u2015\u2212\u2796]/g, '-')
       .replace(/\s+/g, (whitespace) => (/[\n\r]/.test(whitespace) ? '\n' : ' '))
       .trim()

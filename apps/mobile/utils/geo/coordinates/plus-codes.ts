@@ -21,7 +21,7 @@ const LOCALITY_TEXT_LENGTH = 120;
 const MAX_CODE_COUNT = 8;
 // Streets carry the names of towns and provinces: Calle Sánchez, Avenida Duarte.
 const STREET_PATTERN =
-  /\b(?:calle|c\/|av|ave|avda|avenida|carr|carretera|aut|autopista|autovia)(?![a-z])[^,\n]*/g;
+  /\b(?:calle|c\/|av|ave|avda|avenida|carr|carretera|aut|autopista|autov[ií]a)(?![a-z])[^,\n]*/gi;
 // These countries share town names with the Dominican Republic: San Juan, Santiago, La Vega.
 const OTHER_COUNTRY_PATTERN =
   / (?:puerto rico|pr|haiti|cuba|chile|colombia|venezuela|mexico|panama|ecuador|peru|argentina|espana|spain) /;
@@ -47,7 +47,7 @@ function getPlacesByName(): Map<string, Place[]> {
 
 /** Returns, for each place name in `text`, the places that have that name. */
 function findLocalities(text: string): Place[][] {
-  const words = toWordSequence(normalizeSearchText(text).replace(STREET_PATTERN, ''));
+  const words = toWordSequence(text.replace(STREET_PATTERN, ''));
   if (OTHER_COUNTRY_PATTERN.test(words)) {
     return [];
   }

@@ -19,15 +19,14 @@ function readGeohash(hash: string | undefined): PointResult | undefined {
 
 export function readWazeLink(url: LinkUrl): PointResult | undefined {
   const destination = readPair(getParameter(url, 'to')?.replace(/^ll\./i, ''));
-  const point = readPair(getParameter(url, 'll', 'latlng'));
-  if (getParameter(url, 'to', 'from') !== undefined) {
-    return requireDestination(
-      destination ?? markAsViewport(url.parameters.has('from') ? undefined : point),
-    );
+  if (url.parameters.has('from')) {
+    return requireDestination(destination);
   }
-  // With a search term, "ll" is only the area to search in.
-  const searchTerm = getParameter(url, 'q');
+  // With a place or a search term, "ll" is only the area to look in.
+  const searchTerm = getParameter(url, 'q', 'to');
+  const point = readPair(getParameter(url, 'll', 'latlng'));
   return (
+    destination ??
     readQuery(searchTerm) ??
     (searchTerm === undefined ? point : markAsViewport(point)) ??
     readGeohash(/^\/ul\/h([^/]+)/i.exec(url.path)?.[1] ?? getParameter(url, 'h')) ??

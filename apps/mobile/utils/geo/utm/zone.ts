@@ -1,20 +1,25 @@
-const HEMISPHERE = 'norte|north|sur|south';
-// A spaced "N" before a seven-digit number labels the northing; it is not the zone's hemisphere.
-const BAND = String.raw`[NPQRST](?![a-z])(?!(?<= N)[ :=]{0,3}[12][ ,.']?\d{3}[ ,.']?\d{3})`;
-const NAMED_ZONE = String.raw`\b(?:zon[ae]|huso|utm|z)[ :=_-]{0,3}(\d{2})(?!\d|[.,]\d)(?:[ -]?(${HEMISPHERE}|${BAND})(?![:=]))?`;
-const BARE_ZONE = String.raw`(?<![\w.,'-])(\d{2})[ -]?(${BAND}|(?:${HEMISPHERE})(?![:=]| [12]\d{6}))`;
-const ZONE_PATTERN = new RegExp(`${NAMED_ZONE}|${BARE_ZONE}`, 'gi');
+const HEMISPHERE = '(?:norte|north|sur|south)(?![a-z:=])';
+// E, M and X are bands too, but here they mean easting and meters. A spaced "N" before a
+// seven-digit number labels the northing.
+const BAND = String.raw`[CDF-HJKNP-W](?![a-z:=])(?!(?<= N) ?[12][ ,.']?\d{3}[ ,.']?\d{3})`;
+const SUFFIX = `[ -]?(${HEMISPHERE}|${BAND})`;
+const NAMED_ZONE = String.raw`\b(?:zon[ae]|huso|utm|z(?=\d{2}[NQ]))[ :=_-]{0,3}(\d{2})(?!\d|[.,]\d)(?:${SUFFIX})?`;
+// Without the word "zone", only a zone next to the coordinates counts: "9:41 p. m." is not 41P.
+const BEFORE_VALUE = String.raw`(?=[\s,;:/-]{0,3}(?:(?:[xyen]|este|norte|easting|northing)[ :=]{0,3})?\d{1,3}[ ,.']?\d{3})`;
+const AFTER_VALUE = String.raw`(?<=\d{3}(?:[.,]\d{1,9})?(?: ?m)?(?: ?[EN])?[\s,;(]{1,3})`;
+const LEADING_ZONE = String.raw`(?<![\w.:'-])(\d{2})${SUFFIX}${BEFORE_VALUE}`;
+const TRAILING_ZONE = String.raw`(?=\d{2})${AFTER_VALUE}(\d{2})${SUFFIX}`;
+const ZONE_PATTERN = new RegExp(`${NAMED_ZONE}|${LEADING_ZONE}|${TRAILING_ZONE}`, 'gi');
 
 const COUNTRY_ZONE = '19';
 const COUNTRY_BANDS = ['n', 'q', 'norte', 'north'];
 
 /** True when `text` names a UTM zone other than 19 north, whose latitude band here is Q. */
 export function namesOtherZone(text: string): boolean {
-  return Array.from(text.matchAll(ZONE_PATTERN)).some(
-    ([, namedZone, namedBand, bareZone, bareBand]) =>
-      (namedZone ?? bareZone) !== COUNTRY_ZONE ||
-      !COUNTRY_BANDS.includes((namedBand ?? bareBand ?? 'n').toLowerCase()),
-  );
+  return Array.from(text.matchAll(ZONE_PATTERN)).some(([, ...groups]) => {
+    const [zone, band = 'n'] = groups.filter((group) => group !== undefined);
+    return zone !== COUNTRY_ZONE || !COUNTRY_BANDS.includes(band.toLowerCase());
+  });
 }
 
 /** Removes zone and datum names, whose digits are not coordinates. */
