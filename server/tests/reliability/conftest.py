@@ -1,0 +1,3 @@
+from tests.helpers.fake_registry import registry
+
+__all__ = ["registry"]
