@@ -40,7 +40,7 @@ async function startTestStack(): Promise<void> {
         // Every test signs in from the same address.
         LINDERO_SIGN_IN_RATE_LIMIT_PER_IP_PER_HOUR: '100000',
         // Every lookup reaches the stand-in, so a fault applies whatever earlier tests fetched.
-        LINDERO_REGISTRY_CACHE_TTL_SECONDS: '0',
+        LINDERO_REGISTRY_CACHE_TTL_SECONDS: process.env.LINDERO_REGISTRY_CACHE_TTL_SECONDS ?? '0',
         LINDERO_REGISTRY_MISS_TTL_SECONDS: '0',
       },
       onReady: () => listen(createAppServer(), TEST_PORTS.browser, LOOPBACK_HOST),

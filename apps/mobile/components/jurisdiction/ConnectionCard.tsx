@@ -27,7 +27,7 @@ export function ConnectionCard({ connection, onDisconnect }: ConnectionCardProps
   const { t, language } = useLocale();
   const [isConfirming, setIsConfirming] = useState(false);
   const { username, status, lastCheckedAt } = connection;
-  const date = formatDate(lastCheckedAt, language);
+  const date = formatDate(lastCheckedAt, language, 'shortDay');
 
   function confirmDisconnect(): void {
     setIsConfirming(false);

@@ -55,7 +55,7 @@ export function DocumentRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.md },
   target: {
     flex: 1,
     flexDirection: 'row',

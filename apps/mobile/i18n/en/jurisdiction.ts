@@ -49,6 +49,9 @@ export default {
     placeholder: '12 digits',
     submit: 'Search documents',
     invalid: 'Enter 12 digits',
+    promptTitle: 'Search by designation',
+    promptMessage:
+      'Enter the positional designation, or open “Jurisdiction documents” from a parcel.',
     loading: 'Asking the Jurisdiction…',
     results: 'Documents of {{designation}}',
     emptyTitle: 'No titles or plans',

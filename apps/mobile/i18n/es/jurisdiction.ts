@@ -47,6 +47,9 @@ export default {
     placeholder: '12 dígitos',
     submit: 'Buscar documentos',
     invalid: 'Escribe 12 dígitos',
+    promptTitle: 'Busca por designación',
+    promptMessage:
+      'Escribe la designación posicional, o abre «Títulos y planos» desde una parcela.',
     loading: 'Consultando la Jurisdicción…',
     results: 'Documentos de {{designation}}',
     emptyTitle: 'Sin títulos ni planos',
