@@ -42,6 +42,7 @@ function RootStack(): ReactElement {
         <Stack.Screen name="places" />
         <Stack.Screen name="plans" />
         <Stack.Screen name="sources" />
+        <Stack.Screen name="support" />
         <Stack.Screen name="jurisdiction" />
       </Stack.Protected>
       <Stack.Protected guard={status !== 'signedIn'}>

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.field,
   },
   activeCell: { borderColor: colors.focusBorder, backgroundColor: colors.selectedFill },
-  invalidCell: { borderColor: colors.danger },
+  invalidCell: { borderColor: colors.danger, backgroundColor: colors.field },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
   input: { opacity: 0.02, color: 'transparent', fontSize: 16 },
 });

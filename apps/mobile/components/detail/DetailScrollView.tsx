@@ -16,7 +16,8 @@ import type { MapPadding } from '@/types/map';
 
 const BAR_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const CARD_OVERLAP = 36;
-const MAP_HEIGHT_RATIO = 0.34;
+const MAP_HEIGHT_RATIO = 0.33;
+const MAX_MAP_HEIGHT = 300;
 
 interface DetailScrollViewProps {
   /** Shown in the top bar once the map has scrolled away. */
@@ -36,7 +37,8 @@ export function DetailScrollView({
   const { t } = useTranslation();
   const goBack = useGoBack();
   const { top } = useSafeAreaInsets();
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO) + CARD_OVERLAP;
+  const { height } = useWindowDimensions();
+  const mapHeight = Math.min(Math.round(height * MAP_HEIGHT_RATIO), MAX_MAP_HEIGHT) + CARD_OVERLAP;
   const fadeEnd = mapHeight - CARD_OVERLAP - BAR_HEIGHT;
 
   const scrollOffset = useSharedValue(0);
@@ -49,7 +51,7 @@ export function DetailScrollView({
     <View style={styles.container}>
       <Animated.ScrollView onScroll={handleScroll} scrollEventThrottle={16}>
         <View style={{ height: top + mapHeight }}>
-          {renderMap({ top, right: 0, bottom: CARD_OVERLAP, left: 0 })}
+          {renderMap({ top: top + spacing.xl, right: 0, bottom: CARD_OVERLAP, left: 0 })}
         </View>
         <View style={styles.cards}>{children}</View>
       </Animated.ScrollView>

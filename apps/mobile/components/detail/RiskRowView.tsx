@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type IconName, IconTile, ProgressBar, Text } from '@/components/ui';
-import { colors, spacing, zoneColors, zoneTones } from '@/theme';
+import { colors, spacing, type Tone, zoneColors, zoneTones } from '@/theme';
 import type { ZoneType } from '@/types/api';
 import type { RiskRow } from '@/utils/parcel';
 
@@ -12,19 +12,26 @@ const ZONE_ICONS: Record<ZoneType, IconName> = {
   flood: 'waves',
 };
 
+// On a narrower screen, the figures need the tile's width to stay on one line.
+const MIN_WIDTH_FOR_TILE = 360;
+
+function getTile({ kind, zoneType }: RiskRow): { icon: IconName; tone: Tone } {
+  if (kind === 'clear') return { icon: 'check', tone: 'success' };
+  if (kind === 'unchecked') return { icon: 'question-mark', tone: 'neutral' };
+  return { icon: kind === 'total' ? 'functions' : ZONE_ICONS[zoneType], tone: zoneTones[zoneType] };
+}
+
 export function RiskRowView({ row }: { row: RiskRow }): ReactElement {
-  const { kind, zoneType, title, detail, affectedPct } = row;
+  const { zoneType, title, detail, affectedPct } = row;
+  const { width, fontScale } = useWindowDimensions();
+  const tile = width / fontScale >= MIN_WIDTH_FOR_TILE && <IconTile {...getTile(row)} />;
 
   if (affectedPct === null) {
     return (
       <View accessible style={styles.row}>
-        {kind === 'clear' ? (
-          <IconTile icon="check" tone="success" />
-        ) : (
-          <IconTile icon="question-mark" tone="neutral" />
-        )}
+        {tile}
         <View style={styles.inline}>
-          <Text variant="bodyBold">{title}</Text>
+          <Text variant="smallBold">{title}</Text>
           <Text variant="small" color={colors.textSecondary}>
             {detail}
           </Text>
@@ -35,12 +42,9 @@ export function RiskRowView({ row }: { row: RiskRow }): ReactElement {
 
   return (
     <View accessible style={styles.row}>
-      <IconTile
-        icon={kind === 'total' ? 'functions' : ZONE_ICONS[zoneType]}
-        tone={zoneTones[zoneType]}
-      />
+      {tile}
       <View style={styles.stacked}>
-        <Text variant="bodyBold">{title}</Text>
+        <Text variant="smallBold">{title}</Text>
         <Text variant="caption" color={colors.textSecondary} style={styles.detail}>
           {detail}
         </Text>

@@ -13,6 +13,11 @@ export interface RegistryField {
   isReported: boolean;
 }
 
+/** The Registry omits the accent of words such as SUBDIVISION and REFUNDICION. */
+function formatOperationType(operationType: string): string {
+  return formatPlaceName(operationType).replace(/([cs])ion\b/g, '$1ión');
+}
+
 /** Lists every Registry field in display order, for the screen and the exports alike. */
 export function listRegistryFields(parcel: Parcel, { t, language }: Locale): RegistryField[] {
   const { directorate } = parcel;
@@ -22,7 +27,7 @@ export function listRegistryFields(parcel: Parcel, { t, language }: Locale): Reg
     ['legalLayer', t(`parcel.legalLayer.${parcel.legalLayer}`)],
     ['status', t(`parcel.status.${parcel.status}`)],
     ['caseNumber', parcel.caseNumber],
-    ['operationType', parcel.operationType && formatPlaceName(parcel.operationType)],
+    ['operationType', parcel.operationType && formatOperationType(parcel.operationType)],
     ['registrationDate', parcel.registrationDate && formatDate(parcel.registrationDate, language)],
     ['operationDate', parcel.operationDate && formatDate(parcel.operationDate, language)],
     ['province', parcel.province && formatPlaceName(parcel.province)],
@@ -36,7 +41,10 @@ export function listRegistryFields(parcel: Parcel, { t, language }: Locale): Reg
         ? t('parcel.derivedDirectorate', { directorate })
         : directorate,
     ],
-    ['titleRegistryOffice', parcel.titleRegistryOffice],
+    [
+      'titleRegistryOffice',
+      parcel.titleRegistryOffice && formatPlaceName(parcel.titleRegistryOffice),
+    ],
   ];
   return values.map(([key, value]) => ({
     key,
