@@ -54,6 +54,14 @@ describe('access', () => {
     expect(screen.queryByLabelText('Password')).toBeNull();
   });
 
+  it('closes a downloaded document on a downgrade', async () => {
+    await downloadTitle();
+    fireEvent.press(screen.getAllByText(TITLE_NAME).at(-1));
+    await screen.findByTestId('pdf-view');
+    await act(async () => useSessionStore.getState().setAccount(createAccount({ plan: 'basic' })));
+    expect(screen).toHavePathname('/plans');
+  });
+
   it('leaves a link to an unknown document', async () => {
     await renderApp({ url: '/jurisdiction/document?documentRef=unknown', account });
     expect(screen).toHavePathname('/jurisdiction');

@@ -7,20 +7,23 @@ import {
   findDocument,
   useJurisdictionDocumentsStore,
 } from '@/stores/jurisdiction-documents.store';
+import { useSessionStore } from '@/stores/session.store';
+import { hasJurisdictionAccess } from '@/utils/plan';
 
 export default function JurisdictionDocumentScreen(): ReactElement | null {
   const router = useRouter();
   const key = useLocalSearchParams<DocumentKey>();
+  const isLocked = useSessionStore(({ account }) => !!account && !hasJurisdictionAccess(account));
   const document = useJurisdictionDocumentsStore(({ search, downloads }) =>
     findDocument([...(search?.status === 'ready' ? search.documents : []), ...downloads], key),
   );
 
   // A link can name an unknown document, and an expired login clears the results.
-  const isMissing = document === undefined;
+  const isUnavailable = isLocked || document === undefined;
   useEffect(() => {
-    if (isMissing)
+    if (isUnavailable)
       router.dismissTo({ pathname: '/jurisdiction', params: { designation: key.designation } });
-  }, [isMissing, key.designation, router]);
+  }, [isUnavailable, key.designation, router]);
 
-  return document ? <DocumentViewer key={document.documentRef} document={document} /> : null;
+  return isUnavailable ? null : <DocumentViewer key={document.documentRef} document={document} />;
 }

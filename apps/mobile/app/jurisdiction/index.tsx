@@ -1,4 +1,4 @@
-import { useLocalSearchParams, useRouter } from 'expo-router';
+import { Redirect, useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,15 +11,14 @@ import { EmptyState, Notice, Screen, ScreenHeader, Skeleton } from '@/components
 import { getServices } from '@/services/registry';
 import { useJurisdictionDocumentsStore } from '@/stores/jurisdiction-documents.store';
 import { useJurisdictionStore } from '@/stores/jurisdiction.store';
+import { useSessionStore } from '@/stores/session.store';
 import { radii } from '@/theme';
 import { parseDesignation } from '@/utils/geo';
+import { hasJurisdictionAccess } from '@/utils/plan';
 
-function PortalAccess(): ReactElement {
+function PortalAccess({ designation }: { designation: string | null }): ReactElement {
   const { t } = useTranslation();
-  const parameters = useLocalSearchParams<{ designation?: string }>();
   const { isRestoring, connection, connect, disconnect } = useJurisdictionStore();
-  const parsed = parseDesignation(String(parameters.designation ?? ''));
-  const designation = parsed.ok ? parsed.value.designation : null;
 
   if (isRestoring) return <Skeleton height={220} radius={radii.card} />;
   return (
@@ -49,9 +48,17 @@ function PortalAccess(): ReactElement {
 export default function JurisdictionScreen(): ReactElement {
   const { t } = useTranslation();
   const router = useRouter();
+  const parameters = useLocalSearchParams<{ designation?: string }>();
+  const account = useSessionStore((state) => state.account);
   const downloads = useJurisdictionDocumentsStore((state) => state.downloads);
   const deleteDownload = useJurisdictionDocumentsStore((state) => state.deleteDownload);
+  const parsed = parseDesignation(String(parameters.designation ?? ''));
+  const designation = parsed.ok ? parsed.value.designation : null;
 
+  if (account && !hasJurisdictionAccess(account)) {
+    const params = { reason: 'jurisdiction', ...(designation && { designation }) };
+    return <Redirect href={{ pathname: '/plans', params }} />;
+  }
   return (
     <Screen header={<ScreenHeader title={t('jurisdiction.title')} />}>
       {getServices().portalUrl === null ? (
@@ -66,7 +73,7 @@ export default function JurisdictionScreen(): ReactElement {
           }}
         />
       ) : (
-        <PortalAccess />
+        <PortalAccess designation={designation} />
       )}
       <DownloadList downloads={downloads} onDelete={deleteDownload} />
     </Screen>

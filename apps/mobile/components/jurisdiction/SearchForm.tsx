@@ -36,7 +36,7 @@ export function SearchForm({
         value={text}
         onChangeText={setText}
         placeholder={t('jurisdiction.search.placeholder')}
-        error={text.trim() && !parsed.ok ? t('jurisdiction.search.invalid') : null}
+        error={text.trim() && !parsed.ok ? t(`search.causes.${parsed.cause}`) : null}
         keyboardType="number-pad"
         returnKeyType="search"
         onSubmitEditing={submitSearch}

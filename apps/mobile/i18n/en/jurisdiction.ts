@@ -48,7 +48,6 @@ export default {
     label: 'Positional designation',
     placeholder: '12 digits',
     submit: 'Search documents',
-    invalid: 'Enter 12 digits',
     promptTitle: 'Search by designation',
     promptMessage:
       'Enter the positional designation, or open “Jurisdiction documents” from a parcel.',

@@ -46,7 +46,6 @@ export default {
     label: 'Designación posicional',
     placeholder: '12 dígitos',
     submit: 'Buscar documentos',
-    invalid: 'Escribe 12 dígitos',
     promptTitle: 'Busca por designación',
     promptMessage:
       'Escribe la designación posicional, o abre «Títulos y planos» desde una parcela.',
