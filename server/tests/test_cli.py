@@ -1,11 +1,10 @@
-import asyncio
 import json
 import signal
 
 import pytest
 
 from tests.helpers.databases import SERVER_DIRECTORY
-from tests.helpers.processes import build_environment, run_cli, start_process
+from tests.helpers.processes import build_environment, run_cli, start_worker
 from tests.helpers.tickets import post_ticket
 from tests.helpers.waiting import wait_until
 
@@ -54,7 +53,7 @@ async def test_export_openapi_needs_no_settings_and_matches_the_committed_file(t
 async def test_worker_delivers_tickets_to_the_sender_by_default(environment, client, smtp_server):
     await post_ticket(client)
 
-    async with start_process(environment, "lindero", "worker"):
+    async with start_worker(environment):
         await wait_until(lambda: smtp_server.messages)
 
     assert smtp_server.recipients == ["no-reply@example.com"]
@@ -63,9 +62,7 @@ async def test_worker_delivers_tickets_to_the_sender_by_default(environment, cli
 @pytest.mark.parametrize("stop_signal", [signal.SIGINT, signal.SIGTERM])
 @pytest.mark.usefixtures("database")
 async def test_worker_stops_cleanly(environment, stop_signal):
-    async with start_process(
-        environment, "lindero", "worker", stderr=asyncio.subprocess.PIPE
-    ) as worker:
+    async with start_worker(environment) as worker:
         await worker.stderr.readline()
 
         worker.send_signal(stop_signal)

@@ -99,7 +99,7 @@ async def test_forwarded_address_counts_only_from_a_trusted_proxy(
     # In the last value the client wrote the first address and the proxy appended the second.
     forwarded_values = ["192.0.2.1", "192.0.2.2", "192.0.2.3, 192.0.2.1"]
 
-    async with start_api_process(environment) as client:
+    async with start_api_process(environment) as (_, client):
         statuses = [
             await request_code(client, {"X-Forwarded-For": value}) for value in forwarded_values
         ]

@@ -1,8 +1,9 @@
-from collections.abc import AsyncIterator, Iterator
+from collections.abc import AsyncIterator, Iterator, Mapping
 from contextlib import asynccontextmanager, contextmanager
+from typing import Any
 
 import asyncpg
-from sqlalchemy import event
+from sqlalchemy import Executable, Result, event
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from sqlalchemy.exc import DBAPIError, DisconnectionError
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
@@ -19,10 +20,17 @@ from lindero.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
-STATEMENT_TIMEOUT_SECONDS = 60
 
-# Connection exception, insufficient resources and operator intervention.
-OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+OUTAGE_SQLSTATE_PREFIXES = (
+    "08",  # connection_exception
+    "25006",  # read_only_sql_transaction, as during a failover
+    "28",  # invalid_authorization_specification
+    "3D",  # invalid_catalog_name
+    "40",  # transaction_rollback
+    "53",  # insufficient_resources
+    "55",  # object_not_in_prerequisite_state
+    "57",  # operator_intervention
+)
 
 
 def create_engine(settings: DatabaseSettings) -> AsyncEngine:
@@ -32,7 +40,7 @@ def create_engine(settings: DatabaseSettings) -> AsyncEngine:
         connect_args={
             "dsn": settings.database_url.get_secret_value(),
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            "command_timeout": STATEMENT_TIMEOUT_SECONDS,
+            "command_timeout": settings.database_statement_timeout_seconds,
         },
         pool_size=settings.database_pool_size,
         max_overflow=0,
@@ -53,11 +61,13 @@ def _discard_closed_connection(
 
 
 def _is_outage(error: Exception) -> bool:
+    if isinstance(error, OSError | PoolTimeoutError):
+        return True
     if isinstance(error, DBAPIError) and error.connection_invalidated:
         return True
     driver_error = error.orig if isinstance(error, DBAPIError) else error
     sqlstate = getattr(driver_error, "sqlstate", None) or ""
-    return isinstance(error, OSError | PoolTimeoutError) or sqlstate[:2] in OUTAGE_SQLSTATE_CLASSES
+    return sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES)
 
 
 @contextmanager
@@ -78,9 +88,7 @@ class Database:
     def __init__(self, engine: AsyncEngine) -> None:
         self.engine = engine
         self._create_session = async_sessionmaker(engine, expire_on_commit=False)
-        self._create_autocommit_session = async_sessionmaker(
-            engine.execution_options(isolation_level="AUTOCOMMIT"), expire_on_commit=False
-        )
+        self._autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
 
     @asynccontextmanager
     async def begin(self) -> AsyncIterator[AsyncSession]:
@@ -93,8 +101,16 @@ class Database:
     async def autocommit(self) -> AsyncIterator[AsyncSession]:
         """Opens a session that commits each statement, saving the BEGIN and COMMIT round trips."""
         with _translate_outage():
-            async with self._create_autocommit_session() as session:
+            async with self._create_session(bind=self._autocommit_engine) as session:
                 yield session
+
+    async def execute_statement(
+        self, statement: Executable, parameters: Mapping[str, object]
+    ) -> Result[*tuple[Any, ...]]:
+        """Commits one statement without the cost of an ORM session, for the per-request path."""
+        with _translate_outage():
+            async with self._autocommit_engine.connect() as connection:
+                return await connection.execute(statement, parameters)
 
 
 @asynccontextmanager

@@ -34,6 +34,7 @@ class DatabaseSettings(BaseSettings):
 
     database_url: Annotated[SecretStr, AfterValidator(_validate_database_url)]
     database_pool_size: PositiveInt = 10
+    database_statement_timeout_seconds: PositiveInt = 60
 
 
 class Settings(DatabaseSettings, SourceSettings):

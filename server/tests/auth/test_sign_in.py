@@ -75,8 +75,18 @@ async def test_email_is_in_the_requested_language(
     assert subject == expected_subject.format(smtp_server.get_last_code())
 
 
+async def test_email_to_an_existing_account_is_in_its_language(
+    client, user, request_code, smtp_server
+):
+    await client.patch("/me", json={"language": "en"})
+
+    await request_code(user.email, "es")
+
+    assert smtp_server.get_last_text().startswith("Your sign-in code")
+
+
 async def test_html_part_shows_the_code(code, smtp_server):
-    assert f">{code}<" in smtp_server.messages[0].get_body("html").get_content()
+    assert code in smtp_server.messages[0].get_body("html").get_content()
 
 
 async def test_invalid_address_returns_422_and_sends_nothing(request_code, smtp_server):

@@ -70,7 +70,7 @@ async def websocket(open_socket, user):
 async def test_event_reaches_a_client_of_another_api_process(start_app, settings, user):
     app = await start_app(settings, receipt_verifier=FakeReceiptVerifier())
     async with (
-        start_api_process(build_environment(settings)) as other_client,
+        start_api_process(build_environment(settings)) as (_, other_client),
         connect_to_events(other_client.base_url.port) as websocket,
     ):
         await authenticate(websocket, user)

@@ -11,9 +11,9 @@ import anyio
 import httpx
 
 from tests.helpers.databases import SERVER_DIRECTORY
+from tests.helpers.waiting import TIMEOUT_SECONDS
 
 BIN_DIRECTORY = Path(sys.executable).parent
-STARTUP_TIMEOUT_SECONDS = 60
 
 
 def build_environment(settings):
@@ -36,7 +36,7 @@ async def run_cli(environment, *arguments):
 
 
 @asynccontextmanager
-async def start_process(environment, program, *arguments, **options):
+async def _start_process(environment, program, *arguments, **options):
     process = await asyncio.create_subprocess_exec(
         BIN_DIRECTORY / program, *arguments, cwd=SERVER_DIRECTORY, env=environment, **options
     )
@@ -48,19 +48,27 @@ async def start_process(environment, program, *arguments, **options):
         await process.wait()
 
 
+def start_worker(environment):
+    return _start_process(environment, "lindero", "worker", stderr=asyncio.subprocess.PIPE)
+
+
+async def wait_for_log(process, text):
+    await asyncio.wait_for(process.stderr.readuntil(text.encode()), TIMEOUT_SECONDS)
+
+
 @asynccontextmanager
 async def start_api_process(environment):
-    """Yields a client of a uvicorn process that has started to answer."""
+    """Yields a uvicorn process that has started to answer, and a client of it."""
     with socket.create_server(("127.0.0.1", 0)) as listener:
         descriptor = listener.fileno()
         arguments = ("--factory", "lindero.app:create_app", "--fd", str(descriptor))
         async with (
-            start_process(environment, "uvicorn", *arguments, pass_fds=[descriptor]),
+            _start_process(environment, "uvicorn", *arguments, pass_fds=[descriptor]) as process,
             httpx.AsyncClient(
                 base_url=f"http://127.0.0.1:{listener.getsockname()[1]}",
-                timeout=STARTUP_TIMEOUT_SECONDS,
+                timeout=TIMEOUT_SECONDS,
                 trust_env=False,
             ) as client,
         ):
             (await client.get("/health")).raise_for_status()
-            yield client
+            yield process, client

@@ -8,7 +8,7 @@ from lindero.models.support import SupportTicket
 from tests.helpers.clients import get_error
 from tests.helpers.database_proxy import DatabaseProxy
 from tests.helpers.databases import count_rows, has_blocked_statement
-from tests.helpers.processes import build_environment, start_process
+from tests.helpers.processes import build_environment, start_worker, wait_for_log
 from tests.helpers.tickets import PNG, post_ticket
 from tests.helpers.waiting import wait_until
 
@@ -81,10 +81,8 @@ async def test_worker_started_during_an_outage_recovers(
     database_proxy.stop()
     environment = build_environment(settings)
 
-    async with start_process(
-        environment, "lindero", "worker", stderr=asyncio.subprocess.PIPE
-    ) as worker:
-        await worker.stderr.readuntil(b"job_failed")
+    async with start_worker(environment) as worker:
+        await wait_for_log(worker, "job_failed")
         await database_proxy.start()
         await wait_until(lambda: smtp_server.messages)
 

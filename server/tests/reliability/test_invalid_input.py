@@ -35,7 +35,7 @@ CONTENT_TYPES = [
     "application/x-www-form-urlencoded",
     "multipart/form-data",
     "multipart/form-data; boundary=b",
-    "multipart/form-data; boundary=b; charset=unknown",
+    "multipart/form-data; boundary=b; charset=undefined",
     "text/plain",
 ]
 

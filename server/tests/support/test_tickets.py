@@ -81,6 +81,18 @@ async def test_oversized_attachment_is_refused_before_the_rest_is_read(client):
     assert len(list(chunks)) == 8
 
 
+async def test_form_cut_short_stores_no_ticket(client, database):
+    body = (
+        b'--b\r\nContent-Disposition: form-data; name="message"\r\n\r\nHola\r\n'
+        b'--b\r\nContent-Disposition: form-data; name="attachments"; filename="a"\r\n\r\n' + PNG
+    )
+
+    response = await client.post("/support", content=body, headers=MULTIPART_HEADERS)
+
+    assert get_error(response) == (422, "invalid_request")
+    assert await count_rows(database, SupportTicket) == 0
+
+
 async def test_anonymous_upload_is_not_read(anonymous_client):
     async def stream_body():
         raise AssertionError("the request body was read")

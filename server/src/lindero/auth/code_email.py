@@ -20,7 +20,7 @@ class CodeEmailText:
 TEXT_BY_LANGUAGE = {
     Language.SPANISH: CodeEmailText(
         subject="{code} es tu código de Lindero",
-        heading="Tu código para entrar",
+        heading="Tu código de acceso",
         instruction="Escríbelo en la app. Vence en {minutes} minutos y sirve una sola vez.",
         warning="No lo compartas con nadie. Si no lo pediste, puedes ignorar este correo.",
         footer="Lindero es una app privada. No es un producto oficial del gobierno dominicano.",

@@ -6,7 +6,9 @@ from lindero.schemas import ApiModel, StorableText
 
 class SendCodeRequest(ApiModel):
     email: str
-    language: Language = Language.SPANISH
+    language: Language = Field(
+        default=Language.SPANISH, description="For a new account; an existing one keeps its own."
+    )
 
 
 class VerifyCodeRequest(ApiModel):

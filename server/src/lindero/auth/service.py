@@ -7,7 +7,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from pydantic import SecretStr
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -49,8 +49,10 @@ async def send_code(
     for limit in ADDRESS_RATE_LIMITS:
         await enforce_rate_limit(database, limit, email)
 
+    async with database.autocommit() as session:
+        account_language = await session.scalar(select(User.language).where(User.email == email))
     code = _generate_code()
-    message = build_code_email(email, code, language, CODE_LIFETIME)
+    message = build_code_email(email, code, account_language or language, CODE_LIFETIME)
     try:
         await mailer.send_message(message, DELIVERY_TIMEOUT_SECONDS)
     except EmailDeliveryError:

@@ -23,7 +23,7 @@ JWT_ALGORITHM = "HS256"
 SESSION_LIFETIME = timedelta(days=90)
 
 _SELECT_SESSION_USER = (
-    select(User.id, User.email, User.language, User.created_at, UserEntitlement)
+    select(User, UserEntitlement)
     .join_from(UserSession, User)
     .outerjoin(UserEntitlement)
     .where(UserSession.id == bindparam("session_id"))
@@ -64,18 +64,16 @@ async def authenticate_token(
 ) -> AuthenticatedUser:
     """Loads the token's user and entitlement in one statement."""
     session_id = _decode_session_id(secret, token)
-    async with database.autocommit() as session:
-        result = await session.execute(_SELECT_SESSION_USER, {"session_id": session_id})
-        row = result.one_or_none()
+    result = await database.execute_statement(_SELECT_SESSION_USER, {"session_id": session_id})
+    row = result.one_or_none()
     if row is None:
         raise UnauthorizedError("token has been revoked")
-    user_id, email, language, created_at, stored_entitlement = row
     return AuthenticatedUser(
-        id=user_id,
-        email=email,
-        language=language,
-        created_at=created_at,
-        entitlement=resolve_entitlement(stored_entitlement),
+        id=row.id,
+        email=row.email,
+        language=row.language,
+        created_at=row.created_at,
+        entitlement=resolve_entitlement(row if row.plan else None),
         session_id=session_id,
     )
 

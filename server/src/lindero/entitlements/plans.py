@@ -1,10 +1,11 @@
 """Which plan applies today, and what it allows."""
 
-from datetime import timedelta
+from datetime import date, timedelta
+from typing import Protocol
 
 from lindero.clock import get_local_date
 from lindero.entitlements.schemas import Entitlement
-from lindero.models.entitlements import EntitlementStatus, Plan, UserEntitlement
+from lindero.models.entitlements import EntitlementStatus, Plan
 
 MONTHLY_LIMIT_BY_PLAN = {Plan.FREE: 10, Plan.BASIC: 150, Plan.PROFESSIONAL: None}
 
@@ -12,7 +13,16 @@ MONTHLY_LIMIT_BY_PLAN = {Plan.FREE: 10, Plan.BASIC: 150, Plan.PROFESSIONAL: None
 GRACE_PERIOD = timedelta(days=16)
 
 
-def has_expired(stored: UserEntitlement) -> bool:
+class StoredEntitlement(Protocol):
+    """A `UserEntitlement`, or a result row with its columns."""
+
+    plan: Plan
+    status: EntitlementStatus
+    period_start: date
+    period_end: date
+
+
+def has_expired(stored: StoredEntitlement) -> bool:
     """Decides by date, so that expiry does not depend on the worker."""
     grace_period = GRACE_PERIOD if stored.status is EntitlementStatus.GRACE else timedelta()
     return (
@@ -21,7 +31,7 @@ def has_expired(stored: UserEntitlement) -> bool:
     )
 
 
-def resolve_entitlement(stored: UserEntitlement | None) -> Entitlement:
+def resolve_entitlement(stored: StoredEntitlement | None) -> Entitlement:
     if stored is None:
         return Entitlement(
             plan=Plan.FREE,

@@ -39,7 +39,6 @@ _COUNT_REQUEST = (
         },
     )
     .returning(RateLimitCounter.request_count, RateLimitCounter.expires_at)
-    .execution_options(dml_strategy="raw")
 )
 
 
@@ -52,8 +51,8 @@ async def enforce_rate_limit(database: Database, limit: RateLimit, subject: obje
         "now": now,
         "window_end": now + limit.window,
     }
-    async with database.autocommit() as session:
-        request_count, expires_at = (await session.execute(_COUNT_REQUEST, parameters)).one()
+    result = await database.execute_statement(_COUNT_REQUEST, parameters)
+    request_count, expires_at = result.one()
     if request_count > limit.max_requests:
         raise RateLimitedError(
             f"{limit.scope} exceeded max_requests={limit.max_requests} "

@@ -18,9 +18,10 @@ MAX_FORM_BYTES = MAX_ATTACHMENT_COUNT * MAX_ATTACHMENT_BYTES + MAX_TEXT_BYTES
 MAX_PART_COUNT = 10
 
 
-class _SizeLimitedParser(MultiPartParser):
-    """Starlette's `max_part_size` covers text fields only; this parser limits files too."""
+class _StrictMultiPartParser(MultiPartParser):
+    """Starlette's parser limits only text fields, and accepts a form that is cut short."""
 
+    is_complete = False
     _part_bytes = 0
 
     def on_part_begin(self) -> None:
@@ -33,19 +34,26 @@ class _SizeLimitedParser(MultiPartParser):
             raise PayloadTooLargeError(f"attachment exceeds max_bytes={MAX_ATTACHMENT_BYTES}")
         super().on_part_data(data, start, end)
 
+    def on_end(self) -> None:
+        self.is_complete = True
+
 
 async def _parse_form(request: Request) -> FormData:
     if not request.headers.get("Content-Type", "").lower().startswith("multipart/form-data"):
         # A client may URL-encode a form that has no files.
         return await request.form(max_fields=MAX_PART_COUNT, max_part_size=MAX_TEXT_BYTES)
-    parser = _SizeLimitedParser(
+    parser = _StrictMultiPartParser(
         request.headers,
         request.stream(),
         max_files=MAX_PART_COUNT,
         max_fields=MAX_PART_COUNT,
         max_part_size=MAX_TEXT_BYTES,
     )
-    return await parser.parse()
+    form = await parser.parse()
+    if not parser.is_complete:
+        await form.close()
+        raise MultiPartException("closing boundary is missing")
+    return form
 
 
 async def _read_attachments(form: FormData) -> list[bytes]:
@@ -59,7 +67,7 @@ async def _read_attachments(form: FormData) -> list[bytes]:
 async def read_support_form(request: Request) -> SupportForm:
     try:
         form = await _parse_form(request)
-    except (MultiPartException, ClientDisconnect) as error:
+    except (MultiPartException, ClientDisconnect, UnicodeError) as error:
         raise InvalidRequestError(f"form is malformed or incomplete: {error}") from error
     try:
         message = form.get("message")
