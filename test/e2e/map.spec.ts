@@ -219,7 +219,7 @@ test.describe('on the Map', () => {
   test('layer choices survive a restart', async ({ page }) => {
     await getButton(page, 'Map layers').click();
     await page.getByRole('radio', { name: 'Satellite' }).click();
-    await page.getByRole('switch', { name: 'Environmental zones' }).click();
+    await page.getByRole('checkbox', { name: 'Environmental zones' }).click();
     await page.reload();
 
     await expect(page.getByRole('list', { name: 'Zone legend' })).toBeVisible();

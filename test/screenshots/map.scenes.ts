@@ -45,7 +45,7 @@ scene('map layers', { tag: '@main' }, async ({ app, user, page, t, capture }) =>
   await moveMap(page, SAMPLES.protected);
   await waitForOutlines(page);
   await page.getByRole('button', { name: t('map.layers.title') }).click();
-  await page.getByRole('switch', { name: t('map.layers.zones') }).click();
+  await page.getByRole('checkbox', { name: t('map.layers.zones') }).click();
   await expect(page.getByRole('dialog').getByRole('list')).toBeVisible();
   await capture('map-layers');
 
@@ -92,7 +92,8 @@ for (const [code, status] of [
 
 scene('map offline', async ({ app, user, page, t, capture }) => {
   await app.open(user);
-  await moveMap(page, SAMPLES.protected, 15);
+  await moveMap(page, SAMPLES.protected);
+  await waitForOutlines(page);
   await app.disconnectApi();
   await tapMap(page, SAMPLES.protected);
   await expect(page.getByText(t('lookup.failure.offline'))).toBeVisible();
@@ -102,7 +103,6 @@ scene('map offline', async ({ app, user, page, t, capture }) => {
 scene('map quota exhausted', { tag: '@main' }, async ({ app, user, page, t, capture }) => {
   await user.useQuota();
   await app.open(user);
-  await moveMap(page, SAMPLES.protected, 15);
   await expect(page.getByText(t('map.quota.exhaustedTitle'))).toBeVisible();
   await capture('map-quota-exhausted');
 });
@@ -116,7 +116,10 @@ scene('map location', { tag: '@main' }, async ({ app, user, page, context, t, ca
   await capture('map-location-poor');
 
   await context.setGeolocation({ latitude, longitude, accuracy: 6 });
-  await page.getByRole('button', { name: t('lookup.location.locateAgain') }).click();
+  // A page keeps its first position.
+  await page.reload();
+  await page.getByRole('button', { name: t('map.locate') }).click();
+  await waitForOutlines(page);
   await expect(page.getByRole('button', { name: t('lookup.location.lookUp') })).toBeVisible();
   await capture('map-location');
 });

@@ -142,7 +142,7 @@ describe('outlines', () => {
   it('removes them when the layer is turned off', async () => {
     await loadMapAt(18);
     await pressButton('Map layers');
-    fireEvent(screen.getByRole('switch', { name: 'Parcel outlines' }), 'valueChange', false);
+    fireEvent.press(screen.getByRole('checkbox', { name: /Parcel outlines/ }));
     expect(getMap().props.polygons).toEqual([]);
   });
 });

@@ -56,7 +56,8 @@ export function useLayerData<Data>(
     };
   }, [source, bounds, revision, shouldFetch, isOffline]);
 
-  const hasFailed = !isSignedIn || (failed?.bounds === bounds && failed.revision === revision);
+  const hasFailed =
+    !isSignedIn || isOffline || (failed?.bounds === bounds && failed.revision === revision);
   const pendingStatus = hasFailed ? 'failed' : 'loading';
   return {
     data: loaded?.data ?? null,

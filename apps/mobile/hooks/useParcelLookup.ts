@@ -43,11 +43,9 @@ function openPlans(): void {
 function showFoundParcel(parcel: Parcel, request: LookupRequest): void {
   openParcel(parcel.id);
   playHaptic('success');
-  const { moveCamera, showsHint, setPreferences } = useMapStore.getState();
   if (request.method === 'designation') {
-    moveCamera(frameBounds(computeParcelBounds(parcel.polygon)));
+    useMapStore.getState().moveCamera(frameBounds(computeParcelBounds(parcel.polygon)));
   }
-  if (showsHint) setPreferences({ showsHint: false });
 }
 
 function announceLateParcel(parcel: Parcel, request: LookupRequest): void {
@@ -66,6 +64,9 @@ async function runAndPresentLookup(request: LookupRequest): Promise<void> {
   if (outcome.type === 'found_late') announceLateParcel(outcome.parcel, request);
   if (outcome.type === 'quota_exceeded') openPlans();
   if (outcome.type === 'failed') playHaptic('warning');
+
+  const { showsHint, setPreferences } = useMapStore.getState();
+  if ('parcel' in outcome && showsHint) setPreferences({ showsHint: false });
 }
 
 function submitLookup(request: LookupRequest): void {

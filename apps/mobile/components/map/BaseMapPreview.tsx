@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 
-import { applyOpacity, colors, mapColors, zoneColors } from '@/theme';
+import { applyOpacity, colors, mapColors } from '@/theme';
 import type { BaseMap } from '@/types/map';
 
 const PALETTES = {
@@ -43,7 +43,7 @@ export function BaseMapPreview({ baseMap }: { baseMap: BaseMap }): ReactElement 
         {baseMap === 'satellite' && (
           <>
             {TREE_CENTERS.map(([x, y]) => (
-              <Circle key={`${x},${y}`} cx={x} cy={y} r={9} fill={colors.primary} />
+              <Circle key={`${x},${y}`} cx={x} cy={y} r={9} fill={colors.primary} opacity={0.5} />
             ))}
             {ROOF_ORIGINS.map(([x, y]) => (
               <Rect
@@ -52,7 +52,7 @@ export function BaseMapPreview({ baseMap }: { baseMap: BaseMap }): ReactElement 
                 y={y}
                 width={14}
                 height={12}
-                fill={zoneColors.protected}
+                fill={mapColors.neighborLine}
               />
             ))}
           </>

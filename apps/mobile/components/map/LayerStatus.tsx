@@ -5,6 +5,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import type { OutlineLayer } from '@/hooks/useOutlineLayer';
 import type { ZoneLayer } from '@/hooks/useZoneLayer';
+import { useSessionStore } from '@/stores/session.store';
 import { colors, radii, shadows, sizes, spacing } from '@/theme';
 
 import { ZoneLegend } from './ZoneLegend';
@@ -42,6 +43,7 @@ function StatusChip({ label, onRetry }: StatusChipProps): ReactElement {
 /** Says why a layer is missing from the map, and shows the legend while zones are drawn. */
 export function LayerStatus({ outlines, zones }: LayerStatusProps): ReactElement {
   const { t } = useLocale();
+  const canRetry = useSessionStore((state) => state.status === 'signedIn');
   // While panning, the outlines on screen already show that the layer works.
   const isExtendingOutlines = outlines.status === 'loading' && outlines.shapes.length > 0;
   const isExtendingZones = zones.status === 'loading' && zones.data !== null;
@@ -54,13 +56,13 @@ export function LayerStatus({ outlines, zones }: LayerStatusProps): ReactElement
       {zones.status !== 'ready' && !isExtendingZones && (
         <StatusChip
           label={t(`map.zoneStatus.${zones.status}`)}
-          onRetry={zones.status === 'failed' ? zones.reload : undefined}
+          onRetry={canRetry && zones.status === 'failed' ? zones.reload : undefined}
         />
       )}
       {outlines.status !== 'ready' && !isExtendingOutlines && (
         <StatusChip
           label={t(`map.outlineStatus.${outlines.status}`)}
-          onRetry={outlines.status === 'failed' ? outlines.reload : undefined}
+          onRetry={canRetry && outlines.status === 'failed' ? outlines.reload : undefined}
         />
       )}
     </View>

@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { ChoiceCard, Divider, type IconName, IconTile, Sheet, Text } from '@/components/ui';
+import {
+  ChoiceCard,
+  Divider,
+  Icon,
+  type IconName,
+  IconTile,
+  Sheet,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { useMapStore } from '@/stores/map.store';
 import { colors, radii, sizes, spacing, type Tone } from '@/theme';
@@ -12,7 +21,6 @@ import { BaseMapPreview } from './BaseMapPreview';
 import { ZoneLegend } from './ZoneLegend';
 
 const BASE_MAPS: BaseMap[] = ['street', 'satellite'];
-const TRACK_COLORS = { true: colors.primary, false: colors.dashedRule };
 
 interface LayerRowProps {
   icon: IconName;
@@ -32,7 +40,12 @@ interface LayersSheetProps {
 
 function LayerRow({ icon, tone, label, help, isOn, onChange }: LayerRowProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <Touchable
+      role="checkbox"
+      aria-checked={isOn}
+      onPress={() => onChange(!isOn)}
+      style={styles.row}
+    >
       <IconTile icon={icon} tone={tone} />
       <View style={styles.texts}>
         <Text variant="bodyBold">{label}</Text>
@@ -40,15 +53,12 @@ function LayerRow({ icon, tone, label, help, isOn, onChange }: LayerRowProps): R
           {help}
         </Text>
       </View>
-      <Switch
-        aria-label={label}
-        value={isOn}
-        onValueChange={onChange}
-        trackColor={TRACK_COLORS}
-        thumbColor={colors.card}
-        hitSlop={spacing.md}
+      <Icon
+        name={isOn ? 'check-box' : 'check-box-outline-blank'}
+        size={26}
+        color={isOn ? colors.primary : colors.textSecondary}
       />
-    </View>
+    </Touchable>
   );
 }
 
@@ -101,7 +111,12 @@ const styles = StyleSheet.create({
   choices: { flexDirection: 'row', gap: spacing.md, marginBottom: spacing.xs },
   choice: { flex: 1, gap: spacing.sm, padding: 6, paddingBottom: 10 },
   preview: { height: 80, borderRadius: radii.iconTile, overflow: 'hidden' },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   texts: { flex: 1 },
   legend: { marginLeft: sizes.iconTile + spacing.md },
 });

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
-import { applyOpacity, colors, spacing, tones, zoneColors } from '@/theme';
+import { applyOpacity, spacing, tones, zoneColors } from '@/theme';
 import type { ZoneType } from '@/types/api';
 import { ZONE_TYPES } from '@/utils/parcel';
 
@@ -22,12 +22,16 @@ export function ZoneLegend({ checkedZoneTypes, style }: ZoneLegendProps): ReactE
       {ZONE_TYPES.map((zoneType) => {
         const isChecked = checkedZoneTypes.includes(zoneType);
         const color = zoneColors[zoneType];
-        const swatchStyle = isChecked
-          ? { borderColor: color, backgroundColor: applyOpacity(color, SWATCH_FILL_OPACITY) }
-          : styles.uncheckedSwatch;
+        const fill = { backgroundColor: applyOpacity(color, SWATCH_FILL_OPACITY) };
         return (
           <View key={zoneType} role="listitem" style={styles.row}>
-            <View style={[styles.swatch, swatchStyle]} />
+            <View
+              style={[
+                styles.swatch,
+                { borderColor: color },
+                isChecked ? fill : styles.uncheckedSwatch,
+              ]}
+            />
             <Text variant="caption" style={styles.name}>
               {t(`parcel.zoneType.${zoneType}`)}
               {!isChecked && (
@@ -47,6 +51,6 @@ const styles = StyleSheet.create({
   legend: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   swatch: { width: 14, height: 14, borderRadius: 4, borderWidth: 1.5 },
-  uncheckedSwatch: { borderColor: colors.textMuted, borderStyle: 'dashed' },
+  uncheckedSwatch: { borderStyle: 'dashed' },
   name: { flexShrink: 1 },
 });

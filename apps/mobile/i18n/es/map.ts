@@ -23,7 +23,7 @@ export default {
     street: 'Calles',
     satellite: 'Satélite',
     outlines: 'Linderos',
-    outlinesHelp: 'Aparecen al acercarte. No usan consultas.',
+    outlinesHelp: 'Se ven de cerca y no usan consultas.',
     zones: 'Zonas ambientales',
     zonesHelp: 'Protegidas, de amortiguamiento e inundables.',
     legend: 'Leyenda de zonas',

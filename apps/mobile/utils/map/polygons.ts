@@ -6,13 +6,13 @@ import { listPolygonParts, type PolygonRings } from './shapes';
 
 const Z_INDEXES = { outline: 1, zone: 2, saved: 3, casing: 4, selected: 5, accuracy: 6 };
 const NO_FILL = applyOpacity(mapColors.casing, 0);
-export const ZONE_FILL_OPACITIES: Record<BaseMap, number> = { street: 0.2, satellite: 0.38 };
+const ZONE_FILL_OPACITIES: Record<BaseMap, number> = { street: 0.2, satellite: 0.38 };
 
 const OUTLINE_STYLES: Record<BaseMap, PolygonStyle> = {
   street: {
-    strokeColor: applyOpacity(colors.textSecondary, 0.42),
+    strokeColor: applyOpacity(colors.shadow, 0.26),
     strokeWidth: 1,
-    fillColor: applyOpacity(mapColors.neighborLine, 0.26),
+    fillColor: applyOpacity(mapColors.neighborLine, 0.3),
     zIndex: Z_INDEXES.outline,
   },
   satellite: {
