@@ -62,6 +62,8 @@ export class DxfDrawing extends DxfDocument {
     super();
     this.focus = focus;
     this.setUnits(Units.Meters);
+    // The file is UTF-8, as its version requires, but some readers check that only if a code page is set.
+    this.header.setVariable('$DWGCODEPAGE', { 3: 'ANSI_1252' });
     this.header.setVariable('$MEASUREMENT', { 70: 1 });
     for (const [name, color] of Object.entries(DXF_LAYER_COLORS)) {
       this.tables.addLayer(name, color, 'Continuous');

@@ -19,9 +19,11 @@ const toneRules = Object.entries(tones).map(
 export const STYLE_SHEET = `
 @page { size: letter; margin: 0; }
 * { box-sizing: border-box; margin: 0; }
+/* A ligature turns the hyphen of 110-7 into a minus sign, which then fails a search or a paste. */
+* { font-variant-ligatures: none !important; }
 html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
 body {
-  color: ${colors.text}; white-space: nowrap; word-spacing: 1px; font-variant-ligatures: none;
+  color: ${colors.text}; white-space: nowrap; word-spacing: 1px;
   font: ${BODY_TEXT.fontSize}px/${BODY_TEXT.lineHeight}px '${fonts.body}', sans-serif;
   text-rendering: geometricPrecision;
 }
