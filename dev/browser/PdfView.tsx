@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView } from 'react-native';
 
+import { useElementSize } from '@/hooks/useElementSize';
 import type { PdfViewProps } from '@/types/services';
 
 import { postToPrintServer } from './printer';
@@ -19,6 +20,7 @@ async function fetchPage(uri: string, pageNumber: number): Promise<RenderedPage>
 function PdfPager({ uri, onPageChange, onError }: PdfViewProps): ReactElement {
   const [pageNumber, setPageNumber] = useState(1);
   const [pages, setPages] = useState<Record<number, RenderedPage>>({});
+  const { size, onLayout } = useElementSize();
   const pageCount = pages[1]?.pageCount ?? 0;
   const reportError = useEffectEvent(onError);
   const reportPage = useEffectEvent((page: RenderedPage) =>
@@ -49,16 +51,16 @@ function PdfPager({ uri, onPageChange, onError }: PdfViewProps): ReactElement {
       onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) =>
         setPageNumber(Math.round(contentOffset.x / layoutMeasurement.width) + 1)
       }
-      contentContainerStyle={{ width: `${pageCount * 100}%` }}
+      onLayout={onLayout}
     >
       {Array.from({ length: pageCount }, (_, pageIndex) => (
-        <View key={pageIndex} style={styles.page}>
-          <Image
-            source={{ uri: pages[pageIndex + 1]?.dataUri }}
-            resizeMode="contain"
-            style={StyleSheet.absoluteFill}
-          />
-        </View>
+        <Image
+          key={pageIndex}
+          aria-hidden
+          source={{ uri: pages[pageIndex + 1]?.dataUri }}
+          resizeMode="contain"
+          style={size}
+        />
       ))}
     </ScrollView>
   );
@@ -68,7 +70,3 @@ function PdfPager({ uri, onPageChange, onError }: PdfViewProps): ReactElement {
 export function BrowserPdfView(props: PdfViewProps): ReactElement {
   return <PdfPager key={props.uri} {...props} />;
 }
-
-const styles = StyleSheet.create({
-  page: { flex: 1, height: '100%' },
-});

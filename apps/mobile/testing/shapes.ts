@@ -1,4 +1,4 @@
-import type { Parcel, Position, Surroundings, UtmPolygon } from '@/types/api';
+import type { Parcel, Position, Ring, Side, Surroundings, UtmPolygon } from '@/types/api';
 import type { ExportSubject } from '@/utils/export';
 import { convertUtmToWgs84 } from '@/utils/geo/projection';
 
@@ -7,12 +7,16 @@ import { createParcel, createRisk } from './fixtures';
 export const MARKUP_TEXT = 'PEÑA & <B>HIGÜEY</B>';
 
 /** Moves meters from the local origin to UTM 19N, at coordinates that are not round. */
-function toUtm(ring: number[][]): Position[] {
-  return ring.map(([east, north]) => [402000.123 + east, 2042000.456 + north]);
+function toUtm([east, north]: Position): Position {
+  return [402000.123 + east, 2042000.456 + north];
+}
+
+function closeRing(corners: Position[]): Position[] {
+  return [...corners, ...corners.slice(0, 1)];
 }
 
 /** Returns clockwise corners. */
-export function createBox(west: number, south: number, east: number, north: number) {
+export function createBox(west: number, south: number, east: number, north: number): Position[] {
   return [
     [west, north],
     [east, north],
@@ -21,7 +25,7 @@ export function createBox(west: number, south: number, east: number, north: numb
   ];
 }
 
-export function createWavyRing(vertexCount: number) {
+export function createWavyRing(vertexCount: number): Position[] {
   return Array.from({ length: vertexCount }, (_, index) => {
     const angle = (2 * Math.PI * index) / vertexCount;
     const radiusM = 200 + 30 * Math.cos(5 * angle) + 4 * Math.cos(37 * angle);
@@ -29,28 +33,26 @@ export function createWavyRing(vertexCount: number) {
   });
 }
 
-function computeRingAreaM2(ring: number[][]) {
+function computeRingAreaM2(ring: Position[]): number {
   const doubleAreaM2 = ring.reduce((sum, [east, north], index) => {
-    const [nextEast, nextNorth] = ring[(index + 1) % ring.length];
+    const [nextEast, nextNorth] = ring[(index + 1) % ring.length] ?? [east, north];
     return sum + east * nextNorth - nextEast * north;
   }, 0);
   return Math.abs(doubleAreaM2) / 2;
 }
 
 /** Builds a parcel from parts of rings in local meters; a part's later rings are its holes. */
-export function createShapedParcel(parts: number[][][][], overrides: Partial<Parcel> = {}): Parcel {
-  const rings = [];
-  const sides = [];
-  const coordinates = parts.map(() => []);
+export function createShapedParcel(parts: Position[][][]): Parcel {
+  const rings: Ring[] = [];
+  const sides: Side[] = [];
   let areaM2 = 0;
-  parts.forEach((part, partIndex) => {
-    part.forEach((ring, ringIndex) => {
+  const coordinates = parts.map((part, partIndex) =>
+    part.map((corners, ringIndex) => {
       const offset = sides.length;
-      const single = createParcel({}, toUtm(ring));
-      const vertices = single.rings[0].vertices.map((vertex) => ({
-        ...vertex,
-        number: vertex.number + offset,
-      }));
+      const single = createParcel({}, corners.map(toUtm));
+      const vertices = single.rings
+        .flatMap((ring) => ring.vertices)
+        .map((vertex) => ({ ...vertex, number: vertex.number + offset }));
       rings.push({ partIndex, isHole: ringIndex > 0, vertices });
       sides.push(
         ...single.sides.map((side) => ({
@@ -59,22 +61,21 @@ export function createShapedParcel(parts: number[][][][], overrides: Partial<Par
           to: side.to + offset,
         })),
       );
-      coordinates[partIndex].push(single.polygon.coordinates[0]);
-      areaM2 += computeRingAreaM2(ring) * (ringIndex > 0 ? -1 : 1);
-    });
-  });
-  const [easting, northing] = toUtm([[0, 0]])[0];
+      areaM2 += computeRingAreaM2(corners) * (ringIndex > 0 ? -1 : 1);
+      return closeRing(vertices.map(({ lon, lat }) => [lon, lat])).reverse();
+    }),
+  );
+  const [easting, northing] = toUtm([0, 0]);
   return createParcel({
     rings,
     sides,
     polygon:
       parts.length === 1
-        ? { type: 'Polygon', coordinates: coordinates[0] }
+        ? { type: 'Polygon', coordinates: coordinates.flat() }
         : { type: 'MultiPolygon', coordinates },
     officialAreaM2: areaM2,
     computedAreaM2: areaM2,
     interiorPoint: convertUtmToWgs84({ easting, northing }),
-    ...overrides,
   });
 }
 
@@ -109,8 +110,7 @@ export const SHAPES = {
 };
 
 function createClosedBox(west: number, south: number, east: number, north: number): UtmPolygon {
-  const corners = toUtm(createBox(west, south, east, north));
-  return [[...corners, corners[0]]];
+  return [closeRing(createBox(west, south, east, north).map(toUtm))];
 }
 
 /** Builds a square view with two neighbors and a zone of each type. */
@@ -118,10 +118,8 @@ export function createSurroundings(
   overrides: Partial<Surroundings> = {},
   radiusM = 250,
 ): Surroundings {
-  const [[minEasting, minNorthing], [maxEasting, maxNorthing]] = toUtm([
-    [-radiusM, -radiusM],
-    [radiusM, radiusM],
-  ]);
+  const [minEasting, minNorthing] = toUtm([-radiusM, -radiusM]);
+  const [maxEasting, maxNorthing] = toUtm([radiusM, radiusM]);
   return {
     bounds: { minEasting, minNorthing, maxEasting, maxNorthing },
     neighbors: [createClosedBox(-60, -20, -25, 15), createClosedBox(-60, 15, -25, 50)],
@@ -189,7 +187,7 @@ export const DEMANDING_SUBJECTS = {
   'many zones': createSubject({
     risk: createRisk({
       overlaps: Array.from({ length: 30 }, (_, index) => ({
-        zoneType: (['protected', 'buffer', 'flood'] as const)[index % 3],
+        zoneType: index < 20 ? 'buffer' : 'flood',
         zoneName: `Zona ${index + 1} ${LONG_TEXT.repeat(index === 7 ? 12 : index % 2)}`,
         affectedM2: 12_345_678,
         affectedPct: index * 3,
