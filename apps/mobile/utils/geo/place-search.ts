@@ -34,18 +34,17 @@ export function suggestPlaces(index: PlaceIndex, query: string): Place[] {
   if (key === '') {
     return [];
   }
-  const namePatterns = [`| ${key} |`, `| ${key}`, ` ${key}`];
   const wordPrefixes = [...new Set(key.split(' '))].map((word) => ` ${word}`);
-  const getRank = ({ names }: IndexedPlace): number => {
-    const rank = namePatterns.findIndex((pattern) => names.includes(pattern));
-    return rank === -1 ? namePatterns.length : rank;
-  };
-  return index
-    .filter(({ namesAndProvince }) =>
-      wordPrefixes.every((prefix) => namesAndProvince.includes(prefix)),
-    )
-    .map((entry) => ({ place: entry.place, rank: getRank(entry) }))
-    .sort((first, second) => first.rank - second.rank)
-    .slice(0, MAX_SUGGESTION_COUNT)
-    .map(({ place }) => place);
+  const matches = index.filter(({ namesAndProvince }) =>
+    wordPrefixes.every((prefix) => namesAndProvince.includes(prefix)),
+  );
+
+  const suggestions = new Set<Place>();
+  for (const namePattern of [`| ${key} |`, `| ${key}`, ` ${key}`, '']) {
+    for (const { place, names } of matches) {
+      if (suggestions.size === MAX_SUGGESTION_COUNT) break;
+      if (names.includes(namePattern)) suggestions.add(place);
+    }
+  }
+  return [...suggestions];
 }

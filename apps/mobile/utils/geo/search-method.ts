@@ -25,6 +25,8 @@ const UNRECOGNIZED_CAUSES: FailureCause[] = [
 ];
 const POINTLESS_LINK_CAUSES: FailureCause[] = ['unknown_site', 'name_only'];
 
+const BARE_DIGITS_PATTERN = /^[\d\s.,'-]{0,20}$/;
+
 const NO_MATCH = 0;
 const INVALID_MATCH = 1;
 const VALID_MATCH = 2;
@@ -39,7 +41,11 @@ function getMatchStrength(method: SearchMethod, text: string): number {
   if (method === 'link' && (result.ok || !POINTLESS_LINK_CAUSES.includes(result.cause))) {
     return MAP_LINK_MATCH;
   }
-  return result.ok ? VALID_MATCH : INVALID_MATCH;
+  if (result.ok) {
+    return VALID_MATCH;
+  }
+  // "402 720" is a foreign latitude and longitude, but more likely an easting or a designation.
+  return BARE_DIGITS_PATTERN.test(text) ? NO_MATCH : INVALID_MATCH;
 }
 
 /** Returns the method that reads `text` best, which is `currentMethod` when none reads it better. */

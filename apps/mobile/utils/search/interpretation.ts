@@ -90,6 +90,13 @@ function interpretDesignation(text: string): Interpretation {
   };
 }
 
+function getFailedUtmField(cause: FailureCause, eastingText: string): SearchField {
+  // With no northing, a readable easting leaves the northing as the first failure.
+  const eastingResult = parseUtmFields(eastingText, '');
+  const isEastingReadable = !eastingResult.ok && eastingResult.cause === 'northing_format';
+  return isEastingReadable && cause !== 'easting_range' ? 'northing' : 'easting';
+}
+
 function interpretUtm({ texts, utmPairCorrections }: SearchForm): Interpretation {
   // A pair that could not be split stays in one field, and its own failure is the useful one.
   for (const field of FIELDS_BY_METHOD.utm) {
@@ -100,7 +107,7 @@ function interpretUtm({ texts, utmPairCorrections }: SearchForm): Interpretation
   }
   const result = parseUtmFields(texts.easting, texts.northing);
   if (!result.ok) {
-    const field = result.cause.startsWith('northing') ? 'northing' : 'easting';
+    const field = getFailedUtmField(result.cause, texts.easting);
     const isFieldEmpty = result.cause.endsWith('format') && texts[field].trim() === '';
     return isFieldEmpty
       ? { status: 'incomplete' }

@@ -3,11 +3,14 @@ import { removeUrls } from '../links/url';
 import { mergePoints, type PointResult } from '../point';
 import { createFailure, parseNormalized } from '../result';
 import { findCoordinatePairs } from './pairs';
-import { findPlusCodes } from './plus-codes';
+import { findPlusCodes, removePlusCodes } from './plus-codes';
 
 /** Returns the one point that the normalized `text` states, or undefined if it states none. */
 export function findPoint(text: string): PointResult | undefined {
-  const result = mergePoints([...findCoordinatePairs(text), ...findPlusCodes(text)]);
+  const result = mergePoints([
+    ...findCoordinatePairs(removePlusCodes(text)),
+    ...findPlusCodes(text),
+  ]);
   return result?.ok && namesOtherDatum(text) ? createFailure('unsupported_datum') : result;
 }
 

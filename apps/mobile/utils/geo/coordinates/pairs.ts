@@ -20,7 +20,8 @@ interface AnglePair {
 interface PairReading {
   startIndex: number;
   endIndex: number;
-  isPrecise: boolean;
+  /** 2 for Dominican magnitudes, plus 1 for parcel-level precision. */
+  rank: number;
   result: PointResult;
 }
 
@@ -109,15 +110,12 @@ function readPair(text: string, pair: AnglePair, isUnmarkedNotation: boolean): P
     [first, second].some((angle) => hasAttachedMinus(text, angle) && angle.magnitude % 1 !== 0);
   const hasCoordinateDigits = isPrecise && (result.ok || !isUnmarkedNotation);
 
-  const isCoordinate = isWholeText || isMarked || hasSignedFraction || hasCoordinateDigits;
-  return isCoordinate
-    ? [{ startIndex: first.startIndex, endIndex: second.endIndex, isPrecise, result }]
-    : [];
-}
-
-function getRank({ isPrecise, result }: PairReading): number {
+  if (!isWholeText && !isMarked && !hasSignedFraction && !hasCoordinateDigits) {
+    return [];
+  }
   const isDominicanMagnitude = result.ok || result.cause === 'wrong_hemisphere';
-  return Number(isPrecise) + 2 * Number(isDominicanMagnitude);
+  const rank = 2 * Number(isDominicanMagnitude) + Number(isPrecise);
+  return [{ startIndex: first.startIndex, endIndex: second.endIndex, rank, result }];
 }
 
 function isOverlapping(first: PairReading, second: PairReading): boolean {
@@ -129,12 +127,11 @@ export function findCoordinatePairs(text: string): PointResult[] {
   const readings = [MARKED_NOTATION, ...UNMARKED_NOTATIONS].flatMap((notation) =>
     findPairs(text, notation).flatMap((pair) => readPair(text, pair, notation !== MARKED_NOTATION)),
   );
-  // In "18.4861, -69.9312, 18.5" the longitude also pairs with the altitude. The better pair wins.
-  return readings
-    .filter((reading) =>
-      readings.every(
-        (other) => !isOverlapping(reading, other) || getRank(other) <= getRank(reading),
-      ),
-    )
-    .map(({ result }) => result);
+  // In "18.4861, -69.9312, 18.5" the longitude also pairs with the altitude: the better pair wins.
+  // A pair that is neither precise nor Dominican, such as "N 5, E 7", yields to any other.
+  const isOutranked = (reading: PairReading): boolean =>
+    readings.some(
+      (other) => other.rank > reading.rank && (reading.rank === 0 || isOverlapping(reading, other)),
+    );
+  return readings.filter((reading) => !isOutranked(reading)).map(({ result }) => result);
 }

@@ -119,6 +119,11 @@ function readPlusCode(text: string, match: RegExpExecArray): PointResult | undef
   return hasLetter ? createFailure('plus_code_locality') : undefined;
 }
 
+/** Replaces each plus code with a word, since "6W5X+74W" also reads as 5° and 74° west. */
+export function removePlusCodes(text: string): string {
+  return text.replace(PLUS_CODE_PATTERN, (code) => (/[a-z]/i.test(code) ? 'CODE' : code));
+}
+
 /** Returns a result for each plus code in the normalized `text`. */
 export function findPlusCodes(text: string): PointResult[] {
   const matches = Array.from(text.matchAll(PLUS_CODE_PATTERN));

@@ -1,4 +1,4 @@
-import { findPlusCodes } from '../coordinates/plus-codes';
+import { findPlusCodes, removePlusCodes } from '../coordinates/plus-codes';
 import { findCoordinatePairs } from '../coordinates/pairs';
 import { mergePoints, type PointResult } from '../point';
 import {
@@ -55,7 +55,7 @@ function readPin(url: LinkUrl): PointResult | undefined {
   const dataPin = readDataPin(getData(url));
   if (dataPin) {
     // A plus code in a place's name is its rounded address, so only a pair can contradict the pin.
-    return mergePoints([dataPin, ...findCoordinatePairs(placeName ?? '')]);
+    return mergePoints([dataPin, ...findCoordinatePairs(removePlusCodes(placeName ?? ''))]);
   }
   return readQuery(placeName) ?? readQuery(getParameter(url, 'query', 'q', 'markers'));
 }
