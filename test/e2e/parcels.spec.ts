@@ -70,6 +70,22 @@ test('a parcel that the Registry removed is marked in the list', async ({ page, 
   await expect(getRows(page, designation)).toContainText('No longer listed');
 });
 
+test('a refresh of an unchanged parcel reports no change and keeps its other matches', async ({
+  page,
+  t,
+}) => {
+  await addParcel(page, t, SAMPLES.overlapping);
+  await openList(page, t, 'history');
+  const refresh = page.waitForResponse(/\/parcels\/[\w-]+$/);
+  await getRows(page).click();
+  await (await refresh).finished();
+
+  await expect(page.getByText(t('parcel.notices.overlapTitle', { count: 1 }))).toBeVisible();
+  await expect(page.getByText(t('parcel.notices.changedTitle'))).toBeHidden();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(getRows(page)).toContainText('Several match');
+});
+
 test('a swipe deletes a row, and undo brings back a row that opens', async ({ page, t }) => {
   await addParcel(page, t, SAMPLES.protected);
   await addParcel(page, t, SAMPLES.noZones);

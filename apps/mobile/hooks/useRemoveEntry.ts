@@ -13,16 +13,13 @@ export function useRemoveEntry(): (entry: ListEntry) => Promise<boolean> {
 
   return useCallback(
     async (entry) => {
-      const { removeEntry, restoreEntry } = useParcelsStore.getState();
-      const listName = getListName(entry);
-      const isRemoved = await removeEntry(listName, entry.parcel.id);
-      if (isRemoved) {
-        showToast({
-          message: t(`parcels.${listName}.removed`),
-          action: { label: t('parcels.undo'), onPress: () => void restoreEntry(entry) },
-        });
-      }
-      return isRemoved;
+      const undo = await useParcelsStore.getState().removeEntry(entry);
+      if (undo === null) return false;
+      showToast({
+        message: t(`parcels.${getListName(entry)}.removed`),
+        action: { label: t('parcels.undo'), onPress: () => void undo() },
+      });
+      return true;
     },
     [t],
   );

@@ -65,6 +65,15 @@ describe('two accounts on one device', () => {
     expect(listHistoryIds()).toEqual(['parcel-1']);
   });
 
+  it("does not undo the first user's removal into the next user's list", async () => {
+    await recordLookup();
+    const { history, removeEntry } = useParcelsStore.getState();
+    const undo = await removeEntry(history[0]);
+    await switchUser('user-2');
+    await undo();
+    expect(listHistoryIds()).toEqual([]);
+  });
+
   it('gives the next user no part of a write that was pending', async () => {
     const write = recordLookup();
     useSessionStore.setState({ account: createAccount({ id: 'user-2' }) });

@@ -10,7 +10,7 @@ import type {
   SavedEntry,
   Snapshot,
 } from '@/types/snapshot';
-import { getEntryTimestamp } from '@/utils/parcel-list';
+import { getEntryTimestamp, getListName } from '@/utils/parcel-list';
 import { createSnapshot } from '@/utils/snapshot';
 
 import { onUserChange, useSessionStore } from './session.store';
@@ -35,8 +35,8 @@ interface ParcelsState extends ParcelLists {
   /** `parcelId` must be open on a screen. */
   saveParcel(parcelId: string): Promise<boolean>;
   annotateParcel(parcelId: string, annotation: Annotation): Promise<boolean>;
-  removeEntry(listName: ListName, parcelId: string): Promise<boolean>;
-  restoreEntry(entry: ListEntry): Promise<boolean>;
+  /** Resolves to the function that undoes the removal, or to null when the write failed. */
+  removeEntry(entry: ListEntry): Promise<(() => Promise<boolean>) | null>;
   clearList(listName: ListName): Promise<boolean>;
   /** Omits the snapshots that are missing or unreadable. */
   readSavedSnapshots(): Promise<Snapshot[]>;
@@ -89,10 +89,16 @@ export const useParcelsStore = create<ParcelsState>((set, get) => ({
   annotateParcel: (parcelId, annotation) =>
     runWrite((repository) => repository.annotateParcel(parcelId, annotation)),
 
-  removeEntry: (listName, parcelId) =>
-    runWrite((repository) => repository.removeEntry(listName, parcelId)),
-
-  restoreEntry: (entry) => runWrite((repository) => repository.restoreEntry(entry)),
+  async removeEntry(entry) {
+    // The undo belongs to this user, whoever is signed in when it runs.
+    const ownerRepository = useStorageStore.getState().repository;
+    const isRemoved = await runWrite((repository) =>
+      repository.removeEntry(getListName(entry), entry.parcel.id),
+    );
+    const undo = (): Promise<boolean> =>
+      runWrite((repository) => repository.restoreEntry(entry), ownerRepository);
+    return isRemoved ? undo : null;
+  },
 
   clearList: (listName) => runWrite((repository) => repository.clearList(listName)),
 

@@ -72,7 +72,7 @@ export function ParcelList({
       ListEmptyComponent={
         <EmptyState
           icon="search-off"
-          tone="neutral"
+          tone="info"
           title={t('parcels.filter.noResultsTitle')}
           message={t('parcels.filter.noResults', { query: query.trim() })}
           action={{ label: t('parcels.filter.showAll'), onPress: onClearQuery }}

@@ -71,6 +71,7 @@ export const ParcelRow = memo(function ParcelRow({
       onSwipeableClose={resetSwipe}
       onSwipeableOpen={() => void onRemove(entry).then(resetSwipe)}
       containerStyle={styles.container}
+      childrenContainerStyle={styles.foreground}
     >
       <Touchable onPress={() => isSwipingRef.current || onOpen(entry)}>
         <Card style={styles.card}>
@@ -91,6 +92,8 @@ export const ParcelRow = memo(function ParcelRow({
 
 const styles = StyleSheet.create({
   container: { marginBottom: 10, borderRadius: radii.card },
+  // Keeps the swipe background from showing through the pressed, translucent card.
+  foreground: { borderRadius: radii.card, backgroundColor: colors.background },
   card: { gap: 10, padding: spacing.md },
   options: { position: 'absolute', top: 1, right: 0, paddingLeft: spacing.xs },
   swipeBackground: {

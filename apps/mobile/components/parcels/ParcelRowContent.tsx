@@ -6,8 +6,13 @@ import { useLocale } from '@/hooks/useLocale';
 import { colors, spacing } from '@/theme';
 import type { Annotation } from '@/types/snapshot';
 import { formatDate, formatRoundedArea } from '@/utils/format';
-import { getDisplayArea, getParcelLocation, getParcelTitle } from '@/utils/parcel';
-import { getEntryTimestamp, type ListRow, listRowBadges } from '@/utils/parcel-list';
+import { getDisplayArea, getParcelTitle } from '@/utils/parcel';
+import {
+  getEntryTimestamp,
+  getShortLocation,
+  type ListRow,
+  listRowBadges,
+} from '@/utils/parcel-list';
 
 import { ParcelThumbnail } from './ParcelThumbnail';
 
@@ -26,7 +31,7 @@ export function ParcelRowContent({ row, annotation }: ParcelRowContentProps): Re
   const { parcel } = entry;
   const label = annotation?.label;
   const title = getParcelTitle(parcel, t);
-  const location = getParcelLocation(parcel);
+  const location = getShortLocation(parcel);
   const note = 'note' in entry ? entry.note : '';
 
   return (

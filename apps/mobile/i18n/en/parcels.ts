@@ -72,6 +72,7 @@ export default {
   writeFailed: 'We could not save to this phone. Free up space and try again.',
   loadFailedTitle: 'We could not read your parcels',
   loadFailed: 'Nothing was deleted. Try again.',
-  unreadable_one: '{{count}} record in this list is damaged and is not shown.',
-  unreadable_other: '{{count}} records in this list are damaged and are not shown.',
+  unreadable_one: '{{count}} record in this list is damaged and is not shown. The rest are intact.',
+  unreadable_other:
+    '{{count}} records in this list are damaged and are not shown. The rest are intact.',
 } satisfies Translation<typeof es>;

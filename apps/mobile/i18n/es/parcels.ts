@@ -18,7 +18,7 @@ export default {
   history: {
     tab: 'Historial',
     emptyTitle: 'Aún no has consultado',
-    empty: 'Las parcelas que consultes aparecerán aquí',
+    empty: 'Aquí verás las parcelas que consultes',
     swipeRemove: 'Eliminar',
     remove: 'Eliminar del historial',
     removed: 'Eliminada del historial',
@@ -71,6 +71,8 @@ export default {
   writeFailed: 'No pudimos guardar en este teléfono. Libera espacio e inténtalo de nuevo.',
   loadFailedTitle: 'No pudimos leer tus parcelas',
   loadFailed: 'No se ha borrado nada. Inténtalo de nuevo.',
-  unreadable_one: '{{count}} registro de esta lista está dañado y no se muestra.',
-  unreadable_other: '{{count}} registros de esta lista están dañados y no se muestran.',
+  unreadable_one:
+    '{{count}} registro de esta lista está dañado y no se muestra. Los demás están bien.',
+  unreadable_other:
+    '{{count}} registros de esta lista están dañados y no se muestran. Los demás están bien.',
 } as const;

@@ -30,7 +30,7 @@ export class ParcelRepository {
   private readonly lists: { history: ChunkedIndex<HistoryEntry>; saved: ChunkedIndex<SavedEntry> };
   private isLoaded = false;
 
-  constructor(userId: string, listeners: ListListeners) {
+  constructor(userId: string, listeners: Partial<ListListeners> = {}) {
     this.storage = new UserStorage(userId);
     this.cache = new SnapshotCache(this.storage);
     this.lists = {

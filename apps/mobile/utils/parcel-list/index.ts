@@ -7,3 +7,4 @@ export {
   type ListItem,
   type ListRow,
 } from './items';
+export { getShortLocation } from './location';
