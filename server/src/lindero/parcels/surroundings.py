@@ -28,7 +28,7 @@ MIN_VIEW_SIDE_M = 200
 # A view up to this size touches at most 9 cells. A larger one is a single uncached search.
 MAX_CACHED_VIEW_SIDE_M = 2 * CELL_SIDE_M
 # A larger bounding box makes the Registry read a whole region, so no neighbors are requested.
-MAX_SEARCHED_VIEW_SIDE_M = 15_000
+MAX_SEARCHED_VIEW_SIDE_M = 6000
 MAX_NEIGHBOR_COUNT = 500
 MAX_NEIGHBOR_VERTEX_COUNT = 15_000
 NEIGHBOR_TOLERANCE_M = 0.05

@@ -6,6 +6,7 @@ from importlib.metadata import version
 from typing import TypeVar
 
 import httpx
+import structlog
 from pydantic import BaseModel, ValidationError
 
 from lindero.errors import SourceTimeoutError, SourceUnavailableError
@@ -14,6 +15,10 @@ ModelT = TypeVar("ModelT", bound=BaseModel)
 
 # Below the 5 s after which common servers close an idle connection, which would fail its reuse.
 KEEPALIVE_SECONDS = 4
+# Enough for the text of a GeoServer exception, or an ArcGIS error or spatial reference.
+LOGGED_BODY_BYTE_COUNT = 800
+
+logger = structlog.get_logger()
 
 
 class ResponseTooLargeError(SourceUnavailableError):
@@ -68,6 +73,11 @@ def parse_body(model: type[ModelT], body: bytearray, source_name: str) -> ModelT
     try:
         return model.model_validate_json(body)
     except ValidationError as error:
+        logger.warning(
+            "source_response_rejected",
+            source_name=source_name,
+            body_start=body[:LOGGED_BODY_BYTE_COUNT].decode(errors="replace"),
+        )
         first_error = error.errors(include_input=False)[0]
         location = ".".join(map(str, first_error["loc"])) or "body"
         raise SourceUnavailableError(
