@@ -6,7 +6,7 @@ import { useParcelsStore } from '@/stores/parcels.store';
 import { useSessionStore } from '@/stores/session.store';
 import { createLookupResponse, createParcel, createRisk, mockApi, startSession } from '@/testing';
 import { createSurroundings } from '@/testing/shapes';
-import { createCircularParcel, createTestSnapshot } from '@/testing/snapshots';
+import { createCircularParcel, createHistoryEntry, createTestSnapshot } from '@/testing/snapshots';
 import { getRepository, readRows } from '@/testing/storage';
 
 import { useParcelSnapshot } from './useParcelSnapshot';
@@ -217,6 +217,13 @@ describe('with an evicted snapshot', () => {
   it('opens through the free refresh', async () => {
     mockRefresh();
     expect((await openParcel()).result.current.snapshot).toEqual(stored);
+  });
+
+  it('marks the History entry of a parcel that is gone', async () => {
+    await getRepository().restoreEntry(createHistoryEntry());
+    mockRefresh({ status: 'gone', parcel: null, risk: null });
+    await openParcel();
+    expect(useParcelsStore.getState().history[0].parcel.isGone).toBe(true);
   });
 
   it('is missing without a connection', async () => {

@@ -56,6 +56,7 @@ export class SnapshotSync {
         ? createSnapshot({ parcel, risk }, otherMatches)
         : previous && { ...previous, isGone: true };
       if (next) await this.replace(previous, next, null);
+      else await runWrite(() => this.repository.markAsGone(this.parcelId), this.repository);
       this.update({ isRefreshing: false, errorCode: next ? null : 'not_found' });
     } catch (error) {
       this.update({ isRefreshing: false, errorCode: getErrorCode(error) });
@@ -94,7 +95,8 @@ export class SnapshotSync {
   /** True when the surroundings of `snapshot` are also those of the snapshot on screen. */
   private matchesShownSnapshot(snapshot: Snapshot): boolean {
     const shown = this.state.snapshot;
-    return shown !== null && computeFingerprint(shown) === computeFingerprint(snapshot);
+    if (shown === null) return false;
+    return shown === snapshot || computeFingerprint(shown) === computeFingerprint(snapshot);
   }
 
   private show(snapshot: Snapshot): void {

@@ -23,6 +23,14 @@ export interface ListListeners {
   saved: IndexListener<SavedEntry>;
 }
 
+async function markEntryAsGone<Entry extends ListEntry>(
+  list: ChunkedIndex<Entry>,
+  parcelId: string,
+): Promise<void> {
+  const entry = list.entries.get(parcelId);
+  if (entry) await list.set(parcelId, { ...entry, parcel: { ...entry.parcel, isGone: true } });
+}
+
 /** One user's History, Saved list and snapshots. Operations run one at a time, in call order. */
 export class ParcelRepository {
   private readonly storage: UserStorage;
@@ -68,6 +76,14 @@ export class ParcelRepository {
     return this.runOperation(async () => {
       await this.commitSnapshot(snapshot, lookedUpAt);
       await this.cache.evictOldest((parcelId) => this.lists.saved.mayContain(parcelId));
+    });
+  }
+
+  /** Marks the entries of a parcel that has no snapshot left to carry the mark. */
+  markAsGone(parcelId: string): Promise<void> {
+    return this.runOperation(async () => {
+      await markEntryAsGone(this.lists.history, parcelId);
+      await markEntryAsGone(this.lists.saved, parcelId);
     });
   }
 
