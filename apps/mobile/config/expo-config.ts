@@ -1,10 +1,15 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withDangerousMod, withGradleProperties } from 'expo/config-plugins';
 
 import { colors } from '../theme/colors';
 
 // Android's default of 6 MB holds only a few hundred snapshots.
 const ASYNC_STORAGE_LIMIT_MB = 200;
+
+const GOOGLE_MAPS_KEYS = {
+  ios: process.env.GOOGLE_MAPS_IOS_API_KEY,
+  android: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+};
 
 const PERMISSION_TEXTS = {
   es: {
@@ -41,6 +46,19 @@ function withAsyncStorageLimit(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** Fails a native build that lacks its key, which would otherwise crash when the map opens. */
+function withRequiredMapsKey(config: ExpoConfig, platform: 'ios' | 'android'): ExpoConfig {
+  const variableName = `GOOGLE_MAPS_${platform.toUpperCase()}_API_KEY`;
+  return withDangerousMod(config, [
+    platform,
+    (modConfig) => {
+      if (!GOOGLE_MAPS_KEYS[platform])
+        throw new Error(`A native ${platform} build needs ${variableName}`);
+      return modConfig;
+    },
+  ]);
+}
+
 interface ExpoConfigOptions {
   name: string;
   /** The iOS bundle identifier and the Android package name. */
@@ -56,7 +74,7 @@ export function createExpoConfig({
   appDirectory,
 }: ExpoConfigOptions): ExpoConfig {
   const imageDirectory = `${appDirectory}/assets/images`;
-  return withAsyncStorageLimit({
+  const config = withAsyncStorageLimit({
     name,
     slug: 'lindero',
     version: '1.0.0',
@@ -70,7 +88,11 @@ export function createExpoConfig({
       bundleIdentifier: applicationId,
       scheme: ['geo'],
       config: { usesNonExemptEncryption: false },
-      infoPlist: { CFBundleDevelopmentRegion: 'es' },
+      infoPlist: {
+        CFBundleDevelopmentRegion: 'es',
+        // Plain HTTP reaches only the local network, for the development build.
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
     },
     android: {
       package: applicationId,
@@ -126,10 +148,11 @@ export function createExpoConfig({
       [
         'react-native-maps',
         {
-          iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
-          androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
+          iosGoogleMapsApiKey: GOOGLE_MAPS_KEYS.ios,
+          androidGoogleMapsApiKey: GOOGLE_MAPS_KEYS.android,
         },
       ],
     ],
   });
+  return withRequiredMapsKey(withRequiredMapsKey(config, 'ios'), 'android');
 }

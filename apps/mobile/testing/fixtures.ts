@@ -20,13 +20,15 @@ export function createParcel(overrides: Partial<Parcel> = {}, corners = RECTANGL
     ...convertUtmToWgs84({ easting, northing }),
   }));
   const sides = vertices.map((start, index) => {
-    const end = vertices[(index + 1) % vertices.length];
+    const end = vertices[(index + 1) % vertices.length] ?? start;
     const [east, north] = [end.easting - start.easting, end.northing - start.northing];
     const lengthM = Math.hypot(east, north);
     const bearingDeg = ((Math.atan2(east, north) * 180) / Math.PI + 360) % 360;
     return { from: start.number, to: end.number, lengthM, gridLengthM: lengthM, bearingDeg };
   });
-  const ring = [...vertices, vertices[0]].map(({ lon, lat }): Position => [lon, lat]).reverse();
+  const ring = [...vertices, ...vertices.slice(0, 1)]
+    .map(({ lon, lat }): Position => [lon, lat])
+    .reverse();
   return {
     id: 'parcel-1',
     status: 'approved',

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
-  texts: { flexShrink: 1 },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });
