@@ -20,7 +20,7 @@ export const MUNICIPALITY_ALIASES: Record<string, string[]> = {
 
 /**
  * Municipal seats that cities500.txt omits, used only when the dump has no settlement of that name.
- * They are unsourced estimates, rounded to 0.01°: enough to move the map, never used for a lookup.
+ * The positions are model-estimated and unverified, so they are rounded to 0.01°.
  */
 export const ESTIMATED_SEATS: Record<string, LatLon> = {
   Consuelo: { lat: 18.55, lon: -69.3 },

@@ -9,7 +9,10 @@ export interface ParsedDesignation {
   unit: string | null;
 }
 
-const UNIT_SUFFIX = String.raw`(?: ?: ?|-(?=[a-z])|,? (?:apto|apt|apartamento|unidad|unit)\.? )((?=[a-z-]{0,8}\d)[a-z\d-]{1,16}|[a-z]{1,2}$)`;
+const UNIT_WORD = String.raw`(?:apto|apt|apartamento|unidad|unit|local)\.? `;
+const UNIT_SEPARATOR = ` ?: ?(?:${UNIT_WORD})?| ?- ?(?=[a-z])|,? ${UNIT_WORD}`;
+// A unit has a digit, or is one or two final letters, so "314404388796: llámame" has none.
+const UNIT_SUFFIX = String.raw`(?:${UNIT_SEPARATOR})((?=[a-z-]{0,8}\d)[a-z\d-]{1,16}|[a-z]{1,2}$)`;
 const LABEL = String.raw`(?:(?:designaci[oó]n|designation|catastral|posicional|positional|no|n[uú]m(?:ero)?)[ .:#]{0,3}){0,4}`;
 const WHOLE_TEXT_PATTERN = new RegExp(
   String.raw`^["'(*_]?${LABEL}([\d\s-]{12,60}?)(?:${UNIT_SUFFIX})?["')*_.,;]{0,3}$`,

@@ -49,6 +49,11 @@ describe('decimal degrees', () => {
     'Latitud (N): 18,486123; Longitud (O): 69,931234',
     'la latitud es 18.486123 y la longitud es -69.931234',
     '{"latitude": 18.486123, "altitude": 45, "longitude": -69.931234}',
+    '18.486123 de latitud norte y 69.931234 de longitud oeste',
+    '-69.931234 lon, 18.486123 lat',
+    'Coordenadas—18.486123, -69.931234',
+    'Mide 450.1234 x 120.5678 y queda en 18.486123, -69.931234',
+    'Manzana N 5, E 7, en 18.486123, -69.931234',
     'Ubicación - 18.486123, -69.931234',
     '- Lat: 18.486123\n- Lon: -69.931234',
     'Santo Domingo Este 18.486123, -69.931234',
@@ -164,6 +169,8 @@ describe('precision', () => {
 
 it.each([
   ['', 'coordinate_format'],
+  [`18°29'10"N 69°55'520"W`, 'coordinate_format'],
+  [`18°29'10"N 69°55.5'52"W`, 'coordinate_format'],
   ['Lote 18, 69', 'coordinate_format'],
   ['entre 18.50 y 70.25 tareas', 'coordinate_format'],
   ['precio 18.50-70.25', 'coordinate_format'],
@@ -180,6 +187,7 @@ it.each([
   ['18.486123, +69.931234', 'wrong_hemisphere'],
   ['18.486123 N, 69.931234 E', 'wrong_hemisphere'],
   ['18.486123, 69.931234 este', 'wrong_hemisphere'],
+  ['18.486123 latitud norte, 69.931234 longitud este', 'wrong_hemisphere'],
   ['S 18.486123, -69.931234', 'wrong_hemisphere'],
   ['18.486123 sur, 69.931234 oeste', 'wrong_hemisphere'],
   ['Latitud Sur: 18.486123 Longitud: -69.931234', 'wrong_hemisphere'],

@@ -19,6 +19,13 @@ const HEMISPHERES = Object.keys(HEMISPHERE_WORDS) as Hemisphere[];
 const CONNECTOR_WORDS = ['y', 'x', 'and', 'con', 'por'];
 const LATITUDE_LABEL_PATTERN = /(?:\b|gps|_)(?:lat|latitude?)(?![a-z])/i;
 const AXIS_LABEL_PATTERN = /(?:\b|gps|_)(?:lat|latitude?|lon|lng|long|longitude?)(?![a-z])/i;
+/** The rest of a mistyped angle: the "l4" of "-69.93l4", or the "520" of 69°55'520". */
+const UNREAD_REMAINDER_PATTERN = /^(?:[a-z]*\d|[-.]? ?\d{1,3}(?:[.,]\d+)?['"])/i;
+/** Groups: the word before the last, and the last word. */
+const PREFIX_PATTERN = /(?:([a-zà-ÿ]+) )?([a-zà-ÿ]+)[ .:=)]{0,3}$/i;
+/** Groups: the first word, or the "oeste" of "de longitud oeste", and the word after it. */
+const SUFFIX_PATTERN =
+  /^[ (]{0,2}(?:(?:de )?l(?:at|ong?)(?:itude?)?\.? )?([a-zà-ÿ]+)(?: ([a-zà-ÿ]+))?/i;
 
 function getHemisphere(word: string): Hemisphere | undefined {
   return HEMISPHERES.find((hemisphere) =>
@@ -34,14 +41,15 @@ export function hasAxisLabel(text: string): boolean {
   return AXIS_LABEL_PATTERN.test(text);
 }
 
-export function hasLatitudeLabel(text: string): boolean {
-  return LATITUDE_LABEL_PATTERN.test(text);
+/** Labels precede their values in "Lon: -69.9 Lat: 18.4" and follow them in "-69.9 lon, 18.4 lat". */
+export function isLabeledLongitudeFirst({ before, between, after }: PairContext): boolean {
+  const doLabelsFollow = !hasAxisLabel(before) && hasAxisLabel(after);
+  return hasAxisLabel(between) && LATITUDE_LABEL_PATTERN.test(between) !== doLabelsFollow;
 }
 
 /** True when the text around two angles lets them be read as one pair. */
 export function isPairContext({ between, after }: PairContext): boolean {
-  const [attachedWord] = /^[a-z]+(?=\d)/i.exec(after) ?? [];
-  if (attachedWord !== undefined) {
+  if (UNREAD_REMAINDER_PATTERN.test(after)) {
     return false;
   }
   const isSeparator =
@@ -66,10 +74,8 @@ function readOuterHemisphere(
 /** Returns the hemispheres that a pair states, in the order written. */
 export function listHemispheres(context: PairContext, isLongitudeFirst: boolean): Hemisphere[] {
   const inner = listWords(context.between).flatMap((word) => getHemisphere(word) ?? []);
-  const [, wordBefore, prefixWord = ''] =
-    /(?:([a-zà-ÿ]+) )?([a-zà-ÿ]+)[ .:=)]{0,3}$/i.exec(context.before) ?? [];
-  const [, suffixWord = '', wordAfter] =
-    /^[ (]{0,2}([a-zà-ÿ]+)(?: ([a-zà-ÿ]+))?/i.exec(context.after) ?? [];
+  const [, wordBefore, prefixWord = ''] = PREFIX_PATTERN.exec(context.before) ?? [];
+  const [, suffixWord = '', wordAfter] = SUFFIX_PATTERN.exec(context.after) ?? [];
 
   const [firstInner, secondInner] = inner;
   if (!firstInner) {

@@ -3,8 +3,8 @@ import { type Correction, createFailure } from '../result';
 import { type Angle, findAngles, MARKED_NOTATION, UNMARKED_NOTATIONS } from './angles';
 import {
   hasAxisLabel,
-  hasLatitudeLabel,
   type Hemisphere,
+  isLabeledLongitudeFirst,
   isLatitudeHemisphere,
   isPairContext,
   listHemispheres,
@@ -56,9 +56,10 @@ function findPairs(text: string, notation: RegExp): AnglePair[] {
   return [...pairNeighbors(text, angles), ...pairNeighbors(text, labeledAngles)];
 }
 
-/** A dash in "Ubicación - 18.48" or in a bulleted list is punctuation, not a latitude's sign. */
-function hasAttachedMinus(text: string, angle: Angle): boolean {
-  return /^-\d/.test(text.slice(angle.startIndex, angle.startIndex + 2));
+/** A dash in "Ubicación - 18.48" or "Lat-18.48" is punctuation, not a latitude's sign. */
+function hasAttachedMinus(text: string, { startIndex }: Angle): boolean {
+  const followsLetter = /[a-zà-ÿ]/i.test(text[startIndex - 1] ?? '');
+  return !followsLetter && /^-\d/.test(text.slice(startIndex, startIndex + 2));
 }
 
 function interpretPair(text: string, pair: AnglePair, hemispheres: Hemisphere[]): PointResult {
@@ -73,7 +74,7 @@ function interpretPair(text: string, pair: AnglePair, hemispheres: Hemisphere[])
   const isStatedLongitudeFirst =
     firstHemisphere && secondHemisphere
       ? !isLatitudeHemisphere(firstHemisphere)
-      : hasLatitudeLabel(context.between);
+      : isLabeledLongitudeFirst(context);
 
   const corrections: Correction[] = [];
   if (isLongitudeFirst !== isStatedLongitudeFirst) {
@@ -93,6 +94,11 @@ function interpretPair(text: string, pair: AnglePair, hemispheres: Hemisphere[])
   return result.ok && isWrongHemisphere ? createFailure('wrong_hemisphere') : result;
 }
 
+function isOnGlobe({ first, second }: AnglePair): boolean {
+  const magnitudes = [first.magnitude, second.magnitude];
+  return Math.min(...magnitudes) <= 90 && Math.max(...magnitudes) <= 180;
+}
+
 /** Returns no reading for numbers that are as likely to be prices, areas, dates or lot numbers. */
 function readPair(text: string, pair: AnglePair, isUnmarkedNotation: boolean): PairReading[] {
   const { first, second, context } = pair;
@@ -108,7 +114,7 @@ function readPair(text: string, pair: AnglePair, isUnmarkedNotation: boolean): P
   const hasSignedFraction =
     context.between !== '' &&
     [first, second].some((angle) => hasAttachedMinus(text, angle) && angle.magnitude % 1 !== 0);
-  const hasCoordinateDigits = isPrecise && (result.ok || !isUnmarkedNotation);
+  const hasCoordinateDigits = isPrecise && (result.ok || (isOnGlobe(pair) && !isUnmarkedNotation));
 
   if (!isWholeText && !isMarked && !hasSignedFraction && !hasCoordinateDigits) {
     return [];

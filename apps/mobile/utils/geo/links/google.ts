@@ -15,15 +15,20 @@ import { getParameter, type LinkUrl } from './url';
 const PIN_PATTERN = new RegExp(`!3d(${DECIMAL})!4d(${DECIMAL})`, 'gi');
 const STOP_PATTERN = new RegExp(`(?<!!1m2)!1d(${DECIMAL})!2d(${DECIMAL})`, 'gi');
 const EMBED_CENTER_PATTERN = new RegExp(`!2d(${DECIMAL})!3d(${DECIMAL})`);
+const PLACE_HEADER_PATTERN = /!3m\d+!1s/;
 const STOP_HEADER_PATTERN = /!1m\d/;
 
 function getData(url: LinkUrl): string {
   return getParameter(url, 'data', 'pb') ?? url.path;
 }
 
-/** Reads the last pin. Earlier ones are places that the user visited before dropping it. */
+/** Reads the last pin. One that another place follows is a place that the user visited earlier. */
 function readDataPin(data: string): PointResult | undefined {
-  const [, lat, lon] = Array.from(data.matchAll(PIN_PATTERN)).at(-1) ?? [];
+  const match = Array.from(data.matchAll(PIN_PATTERN)).at(-1);
+  if (!match || PLACE_HEADER_PATTERN.test(data.slice(match.index))) {
+    return undefined;
+  }
+  const [, lat, lon] = match;
   return readLatLon(lat, lon);
 }
 

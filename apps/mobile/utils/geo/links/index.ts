@@ -106,7 +106,8 @@ export function parseMapLink(text: string): PointResult {
 /** Returns the HTTPS address of the short link in `text`. */
 export function getShortLink(text: string): string | undefined {
   const link = findMapLinks(normalizeInput(text)).find(isShortLink);
-  return link && `https://${link.host}${link.resource}`;
+  // Text can follow the link with no space, as in "…/aB3,llámame".
+  return link && `https://${link.host}${link.resource.replace(/[^\w./~?=&%-].*/, '')}`;
 }
 
 /** Reads `text` as if its short link were `targetUrl`, the address that the link redirects to. */

@@ -55,6 +55,8 @@ it.each([
   `https://maps.apple.com/?saddr=${OTHER}&daddr=${PIN}`,
   `https://maps.apple.com/directions?source=${OTHER}&destination=${PIN}`,
   `https://maps.apple.com/place?name=Solar&coordinate=${encodeURIComponent(PIN)}`,
+  `https://maps.apple.com/?q=18+69&ll=${PIN}`,
+  `ver...www.google.com/maps?q=${PIN}`,
   `maps://?ll=${PIN}&q=Marcador`,
   `https://ul.waze.com/ul?ll=${encodeURIComponent(PIN)}&navigate=yes`,
   `waze://?ll=${PIN}`,
@@ -103,6 +105,7 @@ it.each([
 it.each([
   `https://www.google.com/maps/@${PIN},3a,75y,90t/data=!3m1!1e3`,
   `https://www.google.com/maps/place/Moca/@${PIN},13z`,
+  `https://www.google.com/maps/place/Solar/@${PIN},17z/data=!1m5!3m4!1s0x1!8m2!3d19.451234!4d-70.691234!3m1!1s0x2`,
   `https://www.google.com/maps/search/solares/@${PIN},15z`,
   `https://www.google.com/maps/@?api=1&map_action=map&center=${PIN}`,
   `https://maps.google.com/?q=Colmado&ll=${PIN}`,
@@ -197,6 +200,7 @@ describe('short links', () => {
   it.each([
     ['Mira: https://maps.app.goo.gl/aB3?g_st=iw, gracias', 'https://maps.app.goo.gl/aB3?g_st=iw'],
     ['(maps.app.goo.gl/aB3).', 'https://maps.app.goo.gl/aB3'],
+    ['https://maps.app.goo.gl/aB3,llámame', 'https://maps.app.goo.gl/aB3'],
     ['http://GOO.GL/maps/aB3', 'https://goo.gl/maps/aB3'],
     ['_https://maps.apple/p/aB3_', 'https://maps.apple/p/aB3'],
     ['https://maps.apple/p/aB3_', 'https://maps.apple/p/aB3_'],

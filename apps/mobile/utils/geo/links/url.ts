@@ -20,8 +20,8 @@ export interface LinkUrl {
   parameters: Map<string, string>;
 }
 
-const SCHEME = String.raw`(?:https?|comgooglemaps|waze|maps):\/\/|geo:(?= ?[-+\d?])|google\.navigation:`;
-const BARE_HOST = String.raw`(?<![\w.@/-])(?:[a-z\d-]{1,63}\.){1,4}[a-z]{2,6}(?=\/|[?#][a-z])`;
+const SCHEME = String.raw`(?:https?|comgooglemaps|waze|maps):\/\/|geo:(?= ?[-+\d?/])|google\.navigation:`;
+const BARE_HOST = String.raw`(?<![\w@/-]|\w\.)(?:[a-z\d-]{1,63}\.){1,4}[a-z]{2,6}(?=\/|[?#][a-z])`;
 // A URL ends at whitespace, except inside "geo: 18.48, -69.93", or where the next URL starts.
 const URL_CHARACTER = String.raw`(?!(?<!=)https?:\/\/)[^\s<>[\]]|(?<=\d,) (?=-\d)|(?<=geo:) `;
 const URL_PATTERN = new RegExp(

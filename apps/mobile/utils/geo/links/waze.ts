@@ -29,7 +29,7 @@ export function readWazeLink(url: LinkUrl): PointResult | undefined {
     destination ??
     readQuery(searchTerm) ??
     (searchTerm === undefined ? point : markAsViewport(point)) ??
-    readGeohash(/^\/ul\/h([^/]+)/i.exec(url.path)?.[1] ?? getParameter(url, 'h')) ??
+    readGeohash(/\/ul\/h([^/]+)/i.exec(url.path)?.[1] ?? getParameter(url, 'h')) ??
     markAsViewport(readLatLon(getParameter(url, 'lat'), getParameter(url, 'lon', 'lng')))
   );
 }

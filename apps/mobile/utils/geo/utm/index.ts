@@ -43,6 +43,9 @@ const VALUE = String.raw`(${GROUPED_NUMBER}|\d{5,8}${FRACTION}?)(?!\d|\.\d)`;
 // The lookahead lets matches overlap, so that a price before the pair cannot consume its easting.
 const PAIR_PATTERN = new RegExp(String.raw`(?<!\d|\d\.)(?=${VALUE}(\D{1,40})${VALUE})`, 'g');
 const FIELD_PATTERN = /^(\D*)(\d(?:[\d.,' ]*\d)?)(\D*)$/;
+const PRICE_PREFIX_PATTERN = /(?:\$|\b(?:precio|price|usd|dop):?) ?$/i;
+const MISTYPED_DIGIT_PATTERN = /^[a-z]\d/i;
+const SOUTH_SUFFIX_PATTERN = /^ ?m? ?S(?![a-z.])/;
 const LABEL_CONTEXT_LENGTH = 16;
 
 function hasOnlyLabels(text: string): boolean {
@@ -55,7 +58,7 @@ function getSign(precedingText: string): number {
 }
 
 /** The two ranges do not overlap, so the values alone show which one is the easting. */
-function createUtmPoint(first: number, second: number, isLabeledNorthingFirst = false): UtmResult {
+function createUtmPoint(first: number, second: number, isSwapIntended = false): UtmResult {
   const isNorthingFirst = isInRange(first, NORTHING_RANGE) && isInRange(second, EASTING_RANGE);
   const [easting, northing] = isNorthingFirst ? [second, first] : [first, second];
   if (!isInRange(easting, EASTING_RANGE)) {
@@ -67,7 +70,7 @@ function createUtmPoint(first: number, second: number, isLabeledNorthingFirst = 
   return createSuccess({
     easting,
     northing,
-    corrections: isNorthingFirst === isLabeledNorthingFirst ? [] : ['swapped'],
+    corrections: isNorthingFirst === isSwapIntended ? [] : ['swapped'],
   });
 }
 
@@ -78,40 +81,51 @@ function checkReferenceSystem(text: string): ParseFailure | undefined {
   return namesOtherZone(text) ? createFailure('utm_zone') : undefined;
 }
 
+/** True for the "402,720.66" of "1,402,720.66", but not for the "402 720" after zone "19 ". */
+function isNumberTail(before: string, valueText: string): boolean {
+  const [, groupSeparator] = /^\d{1,3}(\D)/.exec(valueText) ?? [];
+  return /\d.$/.test(before) && before.at(-1) === groupSeparator && before !== '19 ';
+}
+
+function isLabeledNorthingFirst(before: string, between: string, after: string): boolean {
+  const words = [
+    ...listWords(before).slice(-1),
+    ...listWords(between),
+    ...listWords(after).slice(0, 1),
+  ];
+  // A single "y" is the Spanish "and".
+  const [firstLabel = '', secondLabel] = words.filter((word) => AXIS_LABELS.includes(word));
+  return secondLabel !== undefined && NORTHING_LABELS.includes(firstLabel);
+}
+
 function readPair(text: string, match: RegExpExecArray): UtmResult[] {
   const [, firstText = '', between = '', secondText = ''] = match;
   const endIndex = match.index + firstText.length + between.length + secondText.length;
   const before = text.slice(Math.max(0, match.index - LABEL_CONTEXT_LENGTH), match.index);
   const after = text.slice(endIndex, endIndex + LABEL_CONTEXT_LENGTH);
+  const isPair =
+    hasOnlyLabels(between) &&
+    !isNumberTail(before, firstText) &&
+    !PRICE_PREFIX_PATTERN.test(before) &&
+    !MISTYPED_DIGIT_PATTERN.test(after);
 
-  // "402,720.66" in "1,402,720.66" is the tail of a longer number.
-  const [, groupSeparator] = /^\d{1,3}(\D)/.exec(firstText) ?? [];
-  const isNumberTail = /\d.$/.test(before) && before.at(-1) === groupSeparator;
   // In "495861,2074349,35" the commas all separate values, and 35 is an elevation.
   const hasElevation = between === ',' && !firstText.includes(',') && /^\d+,\d+$/.test(secondText);
   const first = parseMeters(firstText);
   const second = parseMeters(hasElevation ? secondText.replace(/,\d+$/, '') : secondText);
-  if (
-    first === undefined ||
-    second === undefined ||
-    isNumberTail ||
-    !hasOnlyLabels(between) ||
-    /^[a-z]\d/i.test(after)
-  ) {
+  if (!isPair || first === undefined || second === undefined) {
     return [];
   }
-
-  const [firstLabel = '', secondLabel] = [
-    ...listWords(before).slice(-1),
-    ...listWords(between),
-    ...listWords(after).slice(0, 1),
-  ].filter((word) => AXIS_LABELS.includes(word));
-  const isLabeledNorthingFirst = secondLabel !== undefined && NORTHING_LABELS.includes(firstLabel);
+  if (SOUTH_SUFFIX_PATTERN.test(after)) {
+    return [createFailure('utm_zone')];
+  }
+  // The digit stands for the first value, to which a separating dash is attached.
+  const secondSign = getSign(`0${between}`);
   return [
     createUtmPoint(
       getSign(before) * first,
-      getSign(`0${between}`) * second,
-      isLabeledNorthingFirst,
+      secondSign * second,
+      isLabeledNorthingFirst(before, between, after),
     ),
   ];
 }
