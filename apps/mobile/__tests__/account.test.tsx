@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from 'expo-router/testing-library';
 
+import { useReceiptStore } from '@/stores/receipt.store';
 import { useSessionStore } from '@/stores/session.store';
 import { createAccount, createQuota, mockApi, renderApp } from '@/testing';
 import { press } from '@/testing/press';
@@ -13,7 +14,7 @@ describe('quota card', () => {
     await renderApp({ url: '/account', account });
 
     expect(screen.getByText('112 left of 150')).toBeVisible();
-    expect(screen.getByText('Back to 150 on February 1')).toBeVisible();
+    expect(screen.getByText('Resets on Feb 1')).toBeVisible();
     expect(screen.getByText('Plan renews Feb 4, 2099')).toBeVisible();
   });
 
@@ -42,7 +43,22 @@ describe('quota card', () => {
 
     await refreshAccount();
 
-    expect(screen.getAllByText(/figures may be out of date/)[0]).toBeVisible();
+    expect(screen.getByText('These figures are from your last connection.')).toBeVisible();
+  });
+});
+
+describe('rejected receipt', () => {
+  it('is reported until the user closes the notice', async () => {
+    mockApi.onPost('/entitlements/sync').reply(422, { code: 'receipt_rejected' });
+    await renderApp({
+      url: '/account',
+      prepare: () => useReceiptStore.getState().submit('receipt-1'),
+    });
+    expect(screen.getByText('We could not validate the purchase.')).toBeVisible();
+
+    await press('Close');
+
+    expect(screen.queryByText('We could not validate the purchase.')).toBeNull();
   });
 });
 

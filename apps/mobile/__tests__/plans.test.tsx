@@ -119,6 +119,16 @@ describe('purchase', () => {
     expect(mockApi.history.post).toEqual([]);
   });
 
+  it('stays pending while the store has no receipt', async () => {
+    const purchase = async () => ({ status: 'pending' }) as const;
+    await renderApp({ url: '/plans', services: createBillingServices({ purchase }) });
+    await press(SUBSCRIBE);
+
+    await press('Check the payment');
+
+    expect(screen.getByText('The store has not confirmed the payment yet.')).toBeVisible();
+  });
+
   it('starts one purchase on a double tap', async () => {
     const purchase = jest.fn(() => new Promise<never>(jest.fn()));
     await renderApp({ url: '/plans', services: createBillingServices({ purchase }) });

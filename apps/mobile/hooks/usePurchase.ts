@@ -5,7 +5,7 @@ import { useReceiptStore } from '@/stores/receipt.store';
 import type { PaidPlan, PurchaseResult, RestoreResult } from '@/types/billing';
 
 type StoreResult = PurchaseResult | RestoreResult;
-type Operation = 'purchase' | 'restore' | 'activate';
+type Operation = 'purchase' | 'restore' | 'checkPayment' | 'activate';
 
 /** `submitted` means that the receipt is in `useReceiptStore`, which reports its own failures. */
 export type PurchaseOutcome =
@@ -17,6 +17,8 @@ export interface Purchase {
   outcome: PurchaseOutcome | null;
   purchasePlan: (plan: PaidPlan) => void;
   restorePurchases: () => void;
+  /** Asks the store whether a pending payment has completed. */
+  checkPayment: () => void;
   /** Sends the stored receipt again. */
   retryActivation: () => void;
 }
@@ -44,7 +46,6 @@ export function usePurchase(): Purchase {
   ): Promise<void> {
     if (runningOperation !== null) return;
     setRunningOperation(operation);
-    setOutcome(null);
     setOutcome(await execute().catch(() => 'failed' as const));
     setRunningOperation(null);
   }
@@ -56,6 +57,11 @@ export function usePurchase(): Purchase {
       runOperation('purchase', () => billing.purchase(plan).then(submitStoreResult)),
     restorePurchases: () =>
       runOperation('restore', () => billing.restore().then(submitStoreResult)),
+    checkPayment: () =>
+      runOperation('checkPayment', async () => {
+        const result = await billing.restore();
+        return result.status === 'nothingToRestore' ? 'pending' : submitStoreResult(result);
+      }),
     retryActivation: () => runOperation('activate', flushReceipt),
   };
 }

@@ -17,6 +17,7 @@ export interface OutboxState<Value> {
   submit(value: Value): Promise<void>;
   /** Sends the pending value, if there is one. Never rejects. */
   flush(): Promise<void>;
+  dismissRejection(): void;
 }
 
 /**
@@ -77,6 +78,8 @@ export function createOutboxStore<Value extends string>(
       lastAttempt = lastAttempt.then(sendPendingValue);
       return lastAttempt;
     },
+
+    dismissRejection: () => set({ failure: null }),
   }));
 
   onUserChange((userId) => {

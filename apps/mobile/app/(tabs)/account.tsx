@@ -8,7 +8,7 @@ import { DeleteAccountButton } from '@/components/account/DeleteAccountButton';
 import { EntitlementNotice } from '@/components/account/EntitlementNotice';
 import { QuotaCard } from '@/components/account/QuotaCard';
 import { SignOutButton } from '@/components/account/SignOutButton';
-import { Notice, Screen, Text } from '@/components/ui';
+import { Screen, Text } from '@/components/ui';
 import { useConnectionStore } from '@/stores/connection.store';
 import { useSessionStore } from '@/stores/session.store';
 import { colors, spacing } from '@/theme';
@@ -33,7 +33,11 @@ export default function AccountScreen(): ReactElement | null {
         </Text>
       </View>
       <QuotaCard account={account} onPress={() => router.push('/plans')} />
-      {isOffline && <Notice tone="neutral" icon="cloud-off" message={t('account.quota.offline')} />}
+      {isOffline && (
+        <Text variant="caption" color={colors.textSecondary} align="center">
+          {t('account.quota.offline')}
+        </Text>
+      )}
       <EntitlementNotice entitlement={account.entitlement} />
       <AccountMenu account={account} />
       <View style={styles.actions}>

@@ -19,11 +19,21 @@ export function EntitlementNotice({
   const { t } = useTranslation();
   const router = useRouter();
   const manageSubscription = useManageSubscription();
-  const receiptFailure = useReceiptStore((state) => state.failure);
+  const { failure: receiptFailure, dismissRejection } = useReceiptStore();
   const { status } = entitlement;
 
-  if (receiptFailure !== null) {
-    return <PurchaseNotice kind={receiptFailure === 'retryable' ? 'unsynced' : 'rejected'} />;
+  if (receiptFailure === 'retryable') return <PurchaseNotice kind="unsynced" />;
+  if (receiptFailure === 'rejected') {
+    return (
+      <PurchaseNotice kind="rejected">
+        <Button
+          variant="secondary"
+          isCompact
+          label={t('common.close')}
+          onPress={dismissRejection}
+        />
+      </PurchaseNotice>
+    );
   }
   if (status === 'active') return null;
 

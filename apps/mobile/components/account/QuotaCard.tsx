@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
-import { Icon, ProgressBar, Text, Touchable } from '@/components/ui';
+import { ProgressBar, Text, Touchable } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { applyOpacity, colors, radii, spacing, typography } from '@/theme';
 import type { Account } from '@/types/api';
@@ -39,7 +39,7 @@ export function QuotaCard({ account, onPress }: QuotaCardProps): ReactElement {
   const { monthlyLimit, remainingCount, usedCount, resetsAt } = account.quota;
   const isLimited = monthlyLimit !== null && remainingCount !== null;
   const month = formatDate(getQuotaPeriodEnd(account.quota), language, 'month');
-  const resetDate = formatDate(resetsAt, language, 'longDay');
+  const resetDate = formatDate(resetsAt, language, 'shortDay');
   const renewalDate = status === 'active' && periodEnd && formatDate(periodEnd, language);
 
   return (
@@ -56,44 +56,40 @@ export function QuotaCard({ account, onPress }: QuotaCardProps): ReactElement {
         </View>
       </View>
 
-      {isLimited ? (
-        <View style={styles.usage}>
-          <Text variant="figure" color={TEXT_COLOR}>
-            {t('account.quota.remaining', { count: remainingCount })}{' '}
-            <Text variant="figureSmall" color={TEXT_COLOR} style={styles.limit}>
-              {t('account.quota.limit', { limit: monthlyLimit })}
-            </Text>
+      <Text variant="figure" color={TEXT_COLOR}>
+        {isLimited
+          ? t('account.quota.remaining', { count: remainingCount })
+          : t('account.quota.unlimited')}
+        {isLimited && (
+          <Text variant="figureSmall" color={TEXT_COLOR} style={styles.limit}>
+            {` ${t('account.quota.limit', { limit: monthlyLimit })}`}
           </Text>
-          <ProgressBar
-            fraction={remainingCount / monthlyLimit}
-            color={TEXT_COLOR}
-            trackColor={applyOpacity(TEXT_COLOR, 0.22)}
-          />
-          <Text variant="caption" color={TEXT_COLOR}>
-            {t('account.quota.resets', { limit: monthlyLimit, date: resetDate })}
-          </Text>
-        </View>
-      ) : (
-        <View>
-          <Text variant="figure" color={TEXT_COLOR}>
-            {t('account.quota.unlimited')}
-          </Text>
-          <Text variant="caption" color={TEXT_COLOR}>
-            {t('account.quota.used', { count: usedCount })}
-          </Text>
-        </View>
+        )}
+      </Text>
+      {isLimited && (
+        <ProgressBar
+          fraction={remainingCount / monthlyLimit}
+          color={TEXT_COLOR}
+          trackColor={applyOpacity(TEXT_COLOR, 0.22)}
+        />
       )}
 
       <View style={[styles.row, styles.footer]}>
-        <Text variant="caption" color={TEXT_COLOR}>
-          {renewalDate && t('account.quota.planRenews', { date: renewalDate })}
-        </Text>
-        <View style={styles.link}>
-          <Text variant="captionBold" color={TEXT_COLOR}>
-            {t('account.quota.viewPlans')}
+        <View style={styles.details}>
+          <Text variant="caption" color={TEXT_COLOR}>
+            {isLimited
+              ? t('account.quota.resets', { date: resetDate })
+              : t('account.quota.used', { count: usedCount })}
           </Text>
-          <Icon name="chevron-right" size={18} color={TEXT_COLOR} />
+          {renewalDate && (
+            <Text variant="caption" color={TEXT_COLOR}>
+              {t('account.quota.planRenews', { date: renewalDate })}
+            </Text>
+          )}
         </View>
+        <Text variant="captionBold" color={TEXT_COLOR}>
+          {t('account.quota.viewPlans')}
+        </Text>
       </View>
     </Touchable>
   );
@@ -101,8 +97,8 @@ export function QuotaCard({ account, onPress }: QuotaCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: {
+    gap: spacing.xs,
     padding: spacing.screen,
-    paddingBottom: spacing.md,
     borderRadius: radii.summaryCard,
     backgroundColor: colors.primary,
     overflow: 'hidden',
@@ -120,13 +116,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: applyOpacity(colors.scrim, 0.28),
   },
-  usage: { gap: spacing.sm },
   limit: { lineHeight: typography.figure.lineHeight },
-  footer: {
-    marginTop: spacing.md,
-    paddingTop: spacing.md,
-    borderTopWidth: 1,
-    borderTopColor: applyOpacity(TEXT_COLOR, 0.16),
-  },
-  link: { flexDirection: 'row', alignItems: 'center' },
+  footer: { alignItems: 'flex-end', marginTop: spacing.sm },
+  details: { flexShrink: 1, gap: 2 },
 });

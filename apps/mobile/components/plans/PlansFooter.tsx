@@ -43,9 +43,12 @@ export function PlansFooter({
   }
 
   function getMainButtonProps(): ComponentProps<typeof Button> {
-    // A stored receipt replaces the purchase button, so that nobody pays twice.
+    // A stored receipt or a pending payment replaces the purchase button, so that nobody pays twice.
     if (receiptFailure === 'retryable') {
       return { label: t('plans.actions.activate'), onPress: purchase.retryActivation };
+    }
+    if (outcome === 'pending') {
+      return { label: t('plans.actions.checkPayment'), onPress: purchase.checkPayment };
     }
     if (offersStatus === 'failed') {
       return { label: t('plans.actions.reloadPrices'), onPress: onReloadOffers };
@@ -70,10 +73,10 @@ export function PlansFooter({
   const noticeKind = getNoticeKind();
   return (
     <Footer>
-      {noticeKind && <PurchaseNotice kind={noticeKind} />}
+      {noticeKind && runningOperation === null && <PurchaseNotice kind={noticeKind} />}
       <Button
         {...getMainButtonProps()}
-        isLoading={runningOperation === 'purchase' || runningOperation === 'activate'}
+        isLoading={runningOperation !== null && runningOperation !== 'restore'}
       />
       <View style={styles.links}>
         <Button
@@ -81,8 +84,14 @@ export function PlansFooter({
           label={t('plans.actions.restore')}
           isLoading={runningOperation === 'restore'}
           onPress={purchase.restorePurchases}
+          style={styles.link}
         />
-        <Button variant="link" label={t('plans.actions.manage')} onPress={manageSubscription} />
+        <Button
+          variant="link"
+          label={t('plans.actions.manage')}
+          onPress={manageSubscription}
+          style={styles.link}
+        />
       </View>
     </Footer>
   );
@@ -92,9 +101,8 @@ const styles = StyleSheet.create({
   // The links' touch targets supply the vertical spacing.
   links: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'center',
     marginVertical: -spacing.xs,
-    marginHorizontal: -spacing.md,
   },
+  link: { flexShrink: 1 },
 });

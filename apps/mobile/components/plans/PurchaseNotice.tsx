@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type IconName, Notice } from '@/components/ui';
@@ -17,13 +17,20 @@ const APPEARANCES = {
 
 export type PurchaseNoticeKind = keyof typeof APPEARANCES;
 
-export function PurchaseNotice({ kind }: { kind: PurchaseNoticeKind }): ReactElement {
+interface PurchaseNoticeProps {
+  kind: PurchaseNoticeKind;
+  children?: ReactNode;
+}
+
+export function PurchaseNotice({ kind, children }: PurchaseNoticeProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Notice
       {...APPEARANCES[kind]}
       title={t(`plans.outcomes.${kind}.title`)}
       message={t(`plans.outcomes.${kind}.message`)}
-    />
+    >
+      {children}
+    </Notice>
   );
 }

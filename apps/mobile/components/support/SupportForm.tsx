@@ -10,6 +10,9 @@ import { hasPrioritySupport } from '@/utils/plan';
 
 import { AttachmentPicker } from './AttachmentPicker';
 
+// The footer rides above the keyboard, and is this tall while it shows an error.
+const ERROR_FOOTER_CLEARANCE = 190;
+
 interface SupportFormProps {
   account: Account;
   onSent: (ticket: SupportTicketResponse) => void;
@@ -45,7 +48,11 @@ export function SupportForm({ account, onSent }: SupportFormProps): ReactElement
   );
 
   return (
-    <Screen header={<ScreenHeader title={t('support.title')} />} footer={footer}>
+    <Screen
+      header={<ScreenHeader title={t('support.title')} />}
+      footer={footer}
+      keyboardClearance={sendErrorCode ? ERROR_FOOTER_CLEARANCE : undefined}
+    >
       <View style={styles.introduction}>
         <Text role="heading" variant="title">
           {t('support.heading')}

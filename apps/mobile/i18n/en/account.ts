@@ -11,10 +11,10 @@ export default {
     unlimited: 'Unlimited',
     used_one: '{{count}} used this month',
     used_other: '{{count}} used this month',
-    resets: 'Back to {{limit}} on {{date}}',
+    resets: 'Resets on {{date}}',
     planRenews: 'Plan renews {{date}}',
     viewPlans: 'View plans',
-    offline: 'You are offline, so these figures may be out of date.',
+    offline: 'These figures are from your last connection.',
   },
   grace: {
     title: 'Your renewal is overdue.',
@@ -51,7 +51,7 @@ export default {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'We will erase {{email}}, your history, saved parcels, support messages and Lindero’s files on this phone. This cannot be undone.',
+      'We will erase the account {{email}}, your history, saved parcels, support messages and Lindero’s files on this phone. This cannot be undone.',
     subscriptionTitle: 'This does not cancel your subscription.',
     subscriptionMessage:
       'If you have one, cancel it in the store so that you are not charged again.',

@@ -10,11 +10,11 @@ export default {
   features: {
     riskAndExports: 'Environmental risk, PDF, KML, KMZ and DXF',
     everythingInFree: 'Everything in Free',
-    jurisdiction: 'Jurisdiction titles and plans, with your credentials',
+    jurisdiction: 'Jurisdiction titles and plans',
     prioritySupport: 'Priority support',
   },
   terms:
-    'Only a new parcel that is found counts. A subscription renews monthly, and you can cancel it in the store at any time.',
+    'Only new parcels that you find count. Titles and plans need your own Jurisdiction credentials. A subscription renews monthly; cancel it at any time.',
   reasons: {
     quota: {
       title: 'You have used your {{limit}} queries for {{month}}.',
@@ -32,6 +32,7 @@ export default {
     cancelInStore: 'Cancel in the store',
     unavailable: 'Purchase unavailable',
     reloadPrices: 'Reload prices',
+    checkPayment: 'Check the payment',
     activate: 'Activate my purchase',
     restore: 'Restore purchases',
     manage: 'Manage or cancel',
@@ -39,7 +40,7 @@ export default {
   outcomes: {
     pending: {
       title: 'The store has not confirmed the payment yet.',
-      message: 'Once it does, tap Restore purchases.',
+      message: 'Come back once it does; you do not need to pay again.',
     },
     cancelled: { title: 'You cancelled the purchase.', message: 'You were not charged.' },
     failed: {

@@ -8,10 +8,10 @@ export default {
     unlimited: 'Ilimitadas',
     used_one: '{{count}} usada este mes',
     used_other: '{{count}} usadas este mes',
-    resets: 'Vuelves a tener {{limit}} el {{date}}',
+    resets: 'Se reinician el {{date}}',
     planRenews: 'El plan renueva el {{date}}',
     viewPlans: 'Ver planes',
-    offline: 'Sin conexión: estas cifras pueden no estar al día.',
+    offline: 'Estas cifras son de tu última conexión.',
   },
   grace: {
     title: 'Tu renovación está pendiente.',
@@ -48,7 +48,7 @@ export default {
     action: 'Eliminar cuenta',
     title: '¿Eliminar tu cuenta?',
     message:
-      'Borraremos {{email}}, tu historial, tus parcelas guardadas, tus mensajes a soporte y los archivos de Lindero en este teléfono. No se puede deshacer.',
+      'Borraremos la cuenta {{email}}, tu historial, tus parcelas guardadas, tus mensajes a soporte y los archivos de Lindero en este teléfono. No se puede deshacer.',
     subscriptionTitle: 'Esto no cancela tu suscripción.',
     subscriptionMessage: 'Si tienes una, cancélala en la tienda para que no te sigan cobrando.',
     manage: 'Abrir la tienda',

@@ -7,11 +7,11 @@ export default {
   features: {
     riskAndExports: 'Riesgo ambiental, PDF, KML, KMZ y DXF',
     everythingInFree: 'Todo lo del plan Gratis',
-    jurisdiction: 'Títulos y planos de la Jurisdicción, con tus credenciales',
+    jurisdiction: 'Títulos y planos de la Jurisdicción',
     prioritySupport: 'Soporte prioritario',
   },
   terms:
-    'Solo cuenta una parcela nueva encontrada. La suscripción se renueva cada mes y la cancelas cuando quieras en la tienda.',
+    'Solo cuentan las parcelas nuevas que encuentras. Los títulos y planos requieren tus credenciales de la Jurisdicción. La suscripción se renueva cada mes; cancélala cuando quieras.',
   reasons: {
     quota: {
       title: 'Usaste tus {{limit}} consultas de {{month}}.',
@@ -29,6 +29,7 @@ export default {
     cancelInStore: 'Cancelar en la tienda',
     unavailable: 'Compra no disponible',
     reloadPrices: 'Volver a cargar los precios',
+    checkPayment: 'Comprobar el pago',
     activate: 'Activar mi compra',
     restore: 'Restaurar compras',
     manage: 'Gestionar o cancelar',
@@ -36,7 +37,7 @@ export default {
   outcomes: {
     pending: {
       title: 'La tienda aún no confirma el pago.',
-      message: 'Cuando lo confirme, toca Restaurar compras.',
+      message: 'Vuelve cuando lo confirme; no tienes que pagar de nuevo.',
     },
     cancelled: { title: 'Cancelaste la compra.', message: 'No se te cobró nada.' },
     failed: {
