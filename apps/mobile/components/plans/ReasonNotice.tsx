@@ -30,7 +30,10 @@ export function ReasonNotice({ reason, quota }: ReasonNoticeProps): ReactElement
     <Notice
       tone="warning"
       icon="hourglass-bottom"
-      title={t('plans.reasons.quota.title', { limit: quota.monthlyLimit, month })}
+      title={t('plans.reasons.quota.title', {
+        limit: quota.monthlyLimit ?? quota.usedCount,
+        month,
+      })}
       message={t('plans.reasons.quota.message', { date })}
     />
   );
