@@ -1,9 +1,21 @@
 import asyncio
 from collections.abc import Awaitable, Callable, Coroutine, Iterable
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
-from typing import Any, Generic, TypeVar
+from typing import Any, Generic, TypeVar, TypeVarTuple
 
 T = TypeVar("T")
+Arguments = TypeVarTuple("Arguments")
+
+# Separate from the default executor, so that a lookup's thread work never queues behind drawing.
+_BACKGROUND_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="background")
+
+
+async def run_background_task(function: Callable[[*Arguments], T], *arguments: *Arguments) -> T:
+    """Run CPU-bound work that no lookup waits for."""
+    return await asyncio.get_running_loop().run_in_executor(
+        _BACKGROUND_EXECUTOR, function, *arguments
+    )
 
 
 async def gather_or_cancel(awaitables: Iterable[Awaitable[T]]) -> list[T]:

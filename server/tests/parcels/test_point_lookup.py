@@ -11,7 +11,14 @@ from lindero.geometry.projection import convert_to_utm
 from lindero.parcels.cache import delete_expired_entries
 from lindero.sources.settings import DEFAULT_REGISTRY_LAYERS
 from tests.helpers.clients import create_client, get_error
-from tests.helpers.fake_registry import create_lot, create_point, get_parcel, list_parcels, tap
+from tests.helpers.fake_registry import (
+    create_lot,
+    create_point,
+    get_parcel,
+    list_parcels,
+    search,
+    tap,
+)
 
 LAYER_COUNT = len(DEFAULT_REGISTRY_LAYERS)
 OPEN_SEA = Point(convert_to_utm(lat=18.0, lon=-69.5))
@@ -135,6 +142,17 @@ async def test_cell_cached_with_other_layers_is_not_used(start_app, settings, us
     response = await tap(create_client(await start_app(settings), user), create_lot())
 
     assert get_parcel(response)["status"] == "annulled"
+
+
+async def test_stale_cell_does_not_turn_a_corrected_parcel_into_two(client, registry):
+    row = registry.add(create_lot())
+    await tap(client, create_point(100, 100))
+    row.geometry = create_lot(x=13)
+    expected_parcel = get_parcel(await search(client, row.designation))
+
+    [parcel] = list_parcels(await tap(client, row.geometry))
+
+    assert (parcel["id"], parcel["rings"]) == (expected_parcel["id"], expected_parcel["rings"])
 
 
 async def test_concurrent_misses_share_one_fetch(client, registry):

@@ -54,6 +54,14 @@ class Bounds(NamedTuple):
             self.max_northing + margin_m,
         )
 
+    def contains(self, other: "Bounds") -> bool:
+        return (
+            self.min_easting <= other.min_easting
+            and other.max_easting <= self.max_easting
+            and self.min_northing <= other.min_northing
+            and other.max_northing <= self.max_northing
+        )
+
     def intersects(self, other: "Bounds") -> bool:
         return (
             self.min_easting <= other.max_easting

@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 
-import shapely
+import numpy as np
+from numpy.typing import NDArray
 from pyproj import Geod, Transformer
-from shapely.geometry.base import BaseGeometry
 
 from lindero.geometry.bounds import Bounds, Position, UtmPoint
 
@@ -30,8 +30,9 @@ def convert_to_wgs84(positions: Sequence[Position]) -> list[Position]:
     return list(zip(*_TO_WGS84.transform(eastings, northings), strict=True))
 
 
-def convert_shape_to_wgs84(shape: BaseGeometry) -> BaseGeometry:
-    return shapely.transform(shape, _TO_WGS84.transform, interleaved=False)
+def convert_array_to_wgs84(positions: NDArray[np.float64]) -> NDArray[np.float64]:
+    """Convert rows of (easting, northing) to rows of (lon, lat)."""
+    return np.column_stack(_TO_WGS84.transform(*positions.T))
 
 
 def measure_geo_bounds(*, west: float, south: float, east: float, north: float) -> Position:

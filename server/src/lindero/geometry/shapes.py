@@ -55,6 +55,8 @@ def list_polygons(shape: BaseGeometry) -> list[shapely.Polygon]:
 
 
 def clip_shape(shape: BaseGeometry, bounds: Bounds) -> BaseGeometry:
+    if bounds.contains(get_bounds(shape)):
+        return shape
     return shapely.MultiPolygon(list_polygons(shape.intersection(shapely.box(*bounds))))
 
 

@@ -5,9 +5,6 @@ from lindero.map.schemas import GeoBounds
 # The country and its waters. UTM zone 19N is undefined over much of the globe.
 _REGION = GeoBounds(west=-73, south=16.5, east=-67, north=22)
 
-# About 0.1 m.
-DEGREE_DECIMAL_COUNT = 6
-
 
 def convert_view_to_utm(view: GeoBounds) -> Bounds | None:
     """Return the UTM envelope of the part of `view` that is near the country, if any."""

@@ -25,7 +25,7 @@ _UPSERT_ENTRY = _insert_entry.on_conflict_do_update(
     index_elements=[RegistryCacheEntry.key],
     set_={name: _insert_entry.excluded[name] for name in ("expires_at", *_RECORD_SET_FIELDS)},
     where=RegistryCacheEntry.fetched_at < _insert_entry.excluded.fetched_at,
-).execution_options(dml_strategy="raw")
+)
 
 
 class RegistryCache:
@@ -43,25 +43,23 @@ class RegistryCache:
         return f"{self._key_prefix}:designation:{designation}"
 
     async def read(self, keys: Collection[str]) -> dict[str, RecordSet]:
-        async with self._database.autocommit() as session:
-            rows = await session.execute(_SELECT_ENTRIES, {"keys": list(keys), "now": get_now()})
+        parameters = {"keys": list(keys), "now": get_now()}
+        rows = await self._database.execute_statement(_SELECT_ENTRIES, parameters)
         return {key: RecordSet(*values) for key, *values in rows}
 
     async def write(self, key: str, record_set: RecordSet, ttl_seconds: float) -> None:
         expires_at = record_set.fetched_at + timedelta(seconds=ttl_seconds)
-        async with self._database.autocommit() as session:
-            await session.execute(
-                _UPSERT_ENTRY, {"key": key, "expires_at": expires_at, **vars(record_set)}
-            )
+        await self._database.execute_statement(
+            _UPSERT_ENTRY, {"key": key, "expires_at": expires_at, **vars(record_set)}
+        )
 
     async def delete(self, keys: Collection[str], fetched_before: datetime) -> None:
-        async with self._database.autocommit() as session:
-            await session.execute(
-                delete(RegistryCacheEntry).where(
-                    _HAS_KEY, RegistryCacheEntry.fetched_at < fetched_before
-                ),
-                {"keys": list(keys)},
-            )
+        await self._database.execute_statement(
+            delete(RegistryCacheEntry).where(
+                _HAS_KEY, RegistryCacheEntry.fetched_at < fetched_before
+            ),
+            {"keys": list(keys)},
+        )
 
 
 async def delete_expired_entries(database: Database) -> None:

@@ -8,7 +8,9 @@ from lindero.parcels.context import ParcelContext
 
 async def get_parcel_context(request: Request, user: CurrentUser) -> ParcelContext:
     state = request.app.state
-    return ParcelContext(user, state.database, state.registry, state.settings)
+    return ParcelContext(
+        user, state.database, state.registry, state.settings, request.is_disconnected
+    )
 
 
 ParcelContextDep = Annotated[ParcelContext, Depends(get_parcel_context)]

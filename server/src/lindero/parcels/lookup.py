@@ -1,12 +1,12 @@
 """A lookup by point or by designation. No database connection is held during a Registry request."""
 
 from lindero.errors import SourceTimeoutError, SourceUnavailableError
-from lindero.geometry.bounds import Bounds, UtmPoint
+from lindero.geometry.bounds import UtmPoint
 from lindero.geometry.country import is_on_land, locate_in_country
 from lindero.models.quota import QueryMethod, QueryStatus
 from lindero.parcels.context import ParcelContext
 from lindero.parcels.identity_store import ParcelIdentifier
-from lindero.parcels.matches import Match, list_matches
+from lindero.parcels.matches import Match, list_matches, select_records_at
 from lindero.parcels.presentation import present_match
 from lindero.parcels.registry import Traffic
 from lindero.parcels.schemas import DesignationLookupRequest, LookupRequest, LookupResponse
@@ -16,7 +16,7 @@ from lindero.quota.service import check_quota
 
 async def _find_point_matches(context: ParcelContext, point: UtmPoint) -> list[Match]:
     record_set = await context.registry.get_point_records(point)
-    records = record_set.list_related_records(Bounds.from_center(point, 0))
+    records = select_records_at(record_set, point)
     identifier = ParcelIdentifier(context.database, context.registry, Traffic.LOOKUP)
     return list_matches(await identifier.identify(records, record_set.fetched_at), point)
 
@@ -61,8 +61,9 @@ async def _answer_query(
         is_outside = isinstance(target, UtmPoint) and not is_on_land(target)
         return await _answer_without_parcel(context, query_input, is_outside=is_outside)
 
-    # The query is counted last, so that a failure before this point costs the user nothing.
     first, *others = [await present_match(database, context.settings, match) for match in matches]
+    # The query is counted last, so that a failed or cancelled lookup costs the user nothing.
+    await context.check_connection()
     quota = await record_query(database, user, query_input, QueryStatus.FOUND, matches)
     return LookupResponse(
         status="found", parcel=first.parcel, risk=first.risk, other_matches=others, quota=quota

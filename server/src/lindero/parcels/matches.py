@@ -4,11 +4,11 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import datetime
 
-import shapely
 from shapely.geometry.base import BaseGeometry
 
-from lindero.geometry.bounds import UtmPoint
-from lindero.parcels.identity import get_status_rank
+from lindero.geometry.bounds import Bounds, UtmPoint
+from lindero.parcels.identity import get_status_rank, group_by_base_id
+from lindero.sources.record_set import RecordSet
 from lindero.sources.records import RegistryRecord
 from lindero.sources.types import ParcelStatus
 
@@ -30,6 +30,10 @@ class Match:
     def shape(self) -> BaseGeometry:
         return self.record.shape
 
+    @property
+    def is_annulled(self) -> bool:
+        return self.status is ParcelStatus.ANNULLED
+
 
 @dataclass(frozen=True)
 class IdentifiedParcel:
@@ -37,17 +41,25 @@ class IdentifiedParcel:
     records: list[RegistryRecord]
     fetched_at: datetime
 
-    @property
-    def is_annulled(self) -> bool:
-        return any(record.is_annulled for record in self.records)
-
     def find_match(self, point: UtmPoint | None = None) -> Match | None:
         """Return the first record that has a boundary, and contains `point` if one is given."""
+        is_annulled = any(record.is_annulled for record in self.records)
         for record in self.records:
-            if record.polygons and (point is None or shapely.intersects_xy(record.shape, *point)):
-                status = ParcelStatus.ANNULLED if self.is_annulled else record.status
+            if record.polygons and (point is None or record.contains_point(point)):
+                status = ParcelStatus.ANNULLED if is_annulled else record.status
                 return Match(self.id, status, record, self.fetched_at)
         return None
+
+
+def select_records_at(record_set: RecordSet, point: UtmPoint) -> list[RegistryRecord]:
+    """Return the records that contain `point`, and all others that may be the same parcels."""
+    groups = group_by_base_id(record_set.list_related_records(Bounds.from_center(point, 0)))
+    return [
+        record
+        for group in groups.values()
+        if any(member.contains_point(point) for member in group)
+        for record in group
+    ]
 
 
 def list_matches(parcels: Iterable[IdentifiedParcel], point: UtmPoint | None) -> list[Match]:

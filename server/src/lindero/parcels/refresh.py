@@ -9,7 +9,7 @@ from lindero.geometry.shapes import get_bounds
 from lindero.models.quota import UserParcel
 from lindero.parcels.context import ParcelContext
 from lindero.parcels.identity_store import ParcelIdentifier
-from lindero.parcels.matches import IdentifiedParcel, Match, list_matches
+from lindero.parcels.matches import IdentifiedParcel, Match, list_matches, select_records_at
 from lindero.parcels.presentation import present_match
 from lindero.parcels.registry import HINT_SEARCH_RADIUS_M, Traffic
 from lindero.parcels.schemas import RefreshResponse, RiskResponse
@@ -31,7 +31,7 @@ async def _search_point(context: ParcelContext, point: UtmPoint | None) -> list[
     if point is None:
         return []
     record_set = await context.registry.reload_point_records(point)
-    return record_set.list_related_records(Bounds.from_center(point, 0))
+    return select_records_at(record_set, point)
 
 
 async def _search_designation(

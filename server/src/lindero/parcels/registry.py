@@ -108,8 +108,13 @@ class Registry:
         miss_ttl_seconds = self._settings.registry_miss_ttl_seconds
         return await self._loads.run(key, partial(self._load, key, search, miss_ttl_seconds))
 
-    async def get_background_cells(self, cells: Sequence[Cell]) -> list[RecordSet]:
-        """Return each cell's records, which are incomplete where the Registry truncated them."""
+    async def get_background_cells(
+        self, cells: Sequence[Cell], before_fetch: Callable[[], Awaitable[None]]
+    ) -> list[RecordSet]:
+        """Return each cell's records, which are incomplete where the Registry truncated them.
+
+        `before_fetch` is awaited before each missing cell, and raises to abandon the rest.
+        """
         keys = [self._cache.get_cell_key(cell) for cell in cells]
         record_sets = await self._cache.read(keys)
         missing_cells = (
@@ -119,6 +124,7 @@ class Registry:
         # Queueing only a few cells at a time lets other callers take turns with a large request.
         async def load_missing_cells() -> None:
             for key, cell in missing_cells:
+                await before_fetch()
                 record_sets[key] = await self._load_background_cell(key, cell)
 
         await gather_or_cancel(load_missing_cells() for _ in range(self._background_slot_count))

@@ -1,7 +1,7 @@
 from datetime import timedelta
 from typing import Annotated
 
-from fastapi import APIRouter, Body, Path
+from fastapi import APIRouter, Body, Depends, Path
 
 from lindero.parcels import lookup, refresh, surroundings
 from lindero.parcels.dependencies import ParcelContextDep
@@ -12,6 +12,7 @@ from lindero.parcels.schemas import (
     RiskResponse,
     Surroundings,
 )
+from lindero.rate_limits.dependencies import limit_per_user
 from lindero.rate_limits.service import RateLimit, enforce_rate_limit
 
 REFRESH_RATE_LIMIT = RateLimit("parcel_refresh", 60, timedelta(minutes=1))
@@ -33,22 +34,21 @@ async def look_up_parcel(
     return await lookup.look_up_parcel(context, request)
 
 
-@router.get("/{parcel_id}")
+@router.get("/{parcel_id}", dependencies=[Depends(limit_per_user(REFRESH_RATE_LIMIT))])
 async def refresh_parcel(context: ParcelContextDep, parcel_id: ParcelId) -> RefreshResponse:
     """Asks the Registry again about a parcel that the user has looked up. Uses no query."""
-    await enforce_rate_limit(context.database, REFRESH_RATE_LIMIT, context.user.id)
     return await refresh.refresh_parcel(context, parcel_id)
 
 
-@router.post("/{parcel_id}/risk")
+@router.post("/{parcel_id}/risk", dependencies=[Depends(limit_per_user(RISK_RATE_LIMIT))])
 async def retry_risk(context: ParcelContextDep, parcel_id: ParcelId) -> RiskResponse:
     """Computes the risk again, and requests any zone layer that is missing. Uses no query."""
-    await enforce_rate_limit(context.database, RISK_RATE_LIMIT, context.user.id)
     return await refresh.retry_risk(context, parcel_id)
 
 
-@router.get("/{parcel_id}/surroundings")
+@router.get(
+    "/{parcel_id}/surroundings", dependencies=[Depends(limit_per_user(SURROUNDINGS_RATE_LIMIT))]
+)
 async def get_surroundings(context: ParcelContextDep, parcel_id: ParcelId) -> Surroundings:
     """Returns the outlines and zones around a parcel that the user has looked up."""
-    await enforce_rate_limit(context.database, SURROUNDINGS_RATE_LIMIT, context.user.id)
     return await surroundings.get_surroundings(context, parcel_id)

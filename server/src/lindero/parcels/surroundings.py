@@ -1,11 +1,12 @@
 """The neighboring outlines and zones that a report draws around a parcel."""
 
-import asyncio
+import math
 from collections.abc import Sequence
 
 from shapely.geometry.base import BaseGeometry
 
 from lindero.clock import get_now
+from lindero.concurrency import run_background_task
 from lindero.geometry.bounds import Bounds, PolygonCoordinates
 from lindero.geometry.grid import CELL_SIDE_M, list_cells
 from lindero.geometry.shapes import (
@@ -17,7 +18,7 @@ from lindero.geometry.shapes import (
 from lindero.geometry.simplification import simplify_to_limit
 from lindero.parcels.context import ParcelContext
 from lindero.parcels.identity import SAME_BOUNDARY_RATIO, group_by_base_id
-from lindero.parcels.registry import Registry, Traffic
+from lindero.parcels.registry import Traffic
 from lindero.parcels.schemas import Surroundings, UtmBounds, ZoneShape
 from lindero.quota.user_parcels import get_user_parcel
 from lindero.sources.record_set import RecordSet, list_distinct_records
@@ -41,13 +42,23 @@ def _get_view_bounds(parcel: BaseGeometry) -> Bounds:
     return Bounds.from_center(bounds.center, side_m / 2)
 
 
-async def _fetch_view(registry: Registry, view: Bounds) -> list[RecordSet]:
+async def _fetch_view(context: ParcelContext, view: Bounds) -> list[RecordSet]:
     if view.longest_side_m > MAX_SEARCHED_VIEW_SIDE_M:
         return []
-    async with registry.enforce_deadline():
+    async with context.registry.enforce_deadline():
         if view.longest_side_m <= MAX_CACHED_VIEW_SIDE_M:
-            return await registry.get_background_cells(list_cells(view))
-        return [await registry.search_area(view, Traffic.BACKGROUND)]
+            return await context.registry.get_background_cells(
+                list_cells(view), context.check_connection
+            )
+        return [await context.registry.search_area(view, Traffic.BACKGROUND)]
+
+
+def _is_same_boundary(shape: BaseGeometry, parcel: BaseGeometry) -> bool:
+    # The area test spares an overlay with a detailed parcel for each of its small neighbors.
+    return (
+        shape.area >= SAME_BOUNDARY_RATIO * parcel.area
+        and compute_overlap_ratio(shape, parcel) >= SAME_BOUNDARY_RATIO
+    )
 
 
 def _list_neighbors(
@@ -61,11 +72,11 @@ def _list_neighbors(
         for record in group
         if record.polygons
     ]
-    neighbors = [
-        shape
-        for shape in sorted(shapes, key=parcel.distance)
-        if shape.disjoint(parcel) or compute_overlap_ratio(shape, parcel) < SAME_BOUNDARY_RATIO
-    ]
+    center = view.center
+    neighbors = sorted(
+        (shape for shape in shapes if not _is_same_boundary(shape, parcel)),
+        key=lambda shape: math.dist(get_bounds(shape).center, center),
+    )
     clipped_shapes = [clip_shape(shape, view) for shape in neighbors[:MAX_NEIGHBOR_COUNT]]
     drawn_shapes = simplify_to_limit(
         clipped_shapes, NEIGHBOR_TOLERANCE_M, MAX_NEIGHBOR_VERTEX_COUNT
@@ -82,8 +93,8 @@ def _list_neighbors(
 async def get_surroundings(context: ParcelContext, parcel_id: str) -> Surroundings:
     parcel = (await get_user_parcel(context.database, context.user.id, parcel_id)).shape
     view = _get_view_bounds(parcel)
-    record_sets = await _fetch_view(context.registry, view)
-    neighbors, has_all = await asyncio.to_thread(_list_neighbors, record_sets, parcel, view)
+    record_sets = await _fetch_view(context, view)
+    neighbors, has_all = await run_background_task(_list_neighbors, record_sets, parcel, view)
     drawing = await draw_zones(context.database, context.settings, view)
     return Surroundings(
         bounds=UtmBounds(**view._asdict()),

@@ -4,10 +4,11 @@ from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
 
+import shapely
 from pydantic import BaseModel
 from shapely.geometry.base import BaseGeometry
 
-from lindero.geometry.bounds import Bounds, PolygonCoordinates
+from lindero.geometry.bounds import Bounds, PolygonCoordinates, UtmPoint
 from lindero.geometry.shapes import build_shape, drop_degenerate_rings
 from lindero.sources.types import LegalLayer, ParcelStatus
 
@@ -56,6 +57,10 @@ class RegistryRecord(BaseModel):
     def shape(self) -> BaseGeometry:
         """The valid area; empty when the record has no boundary."""
         return build_shape(self.polygons)
+
+    def contains_point(self, point: UtmPoint) -> bool:
+        """A point on the boundary is contained; a point in a hole is not."""
+        return bool(shapely.intersects_xy(self.shape, *point))
 
 
 @dataclass(frozen=True)

@@ -1,11 +1,11 @@
 """Zone shapes for a map, clipped to its view and simplified for its scale."""
 
-import asyncio
 from typing import NamedTuple
 
 import shapely
 from shapely.geometry.base import BaseGeometry
 
+from lindero.concurrency import run_background_task
 from lindero.database import Database
 from lindero.geometry.bounds import Bounds
 from lindero.geometry.shapes import clip_shape
@@ -40,4 +40,4 @@ async def draw_zones(database: Database, settings: SourceSettings, bounds: Bound
     # The floor keeps the tolerance positive for a view with no extent.
     tolerance_m = max(bounds.longest_side_m / VIEW_RESOLUTION_PX, 0.01)
     zones = await select_zones(database, settings, bounds, max_error_m=tolerance_m)
-    return await asyncio.to_thread(_build_drawing, zones, bounds, tolerance_m)
+    return await run_background_task(_build_drawing, zones, bounds, tolerance_m)

@@ -59,10 +59,9 @@ async def select_zones(
     """Return the pieces near `bounds`, from the coarsest copy that is within `max_error_m`."""
     tolerance_m = max((m for m in OVERVIEW_TOLERANCES_M if m <= max_error_m), default=0)
     statement = _SELECT_OVERVIEW_PIECES if tolerance_m else _SELECT_EXACT_PIECES
-    async with database.autocommit() as session:
-        rows = await session.execute(
-            statement, build_bounds_parameters(bounds) | {"tolerance_m": tolerance_m}
-        )
+    rows = await database.execute_statement(
+        statement, build_bounds_parameters(bounds) | {"tolerance_m": tolerance_m}
+    )
 
     layers_by_key = get_layers_by_key(settings)
     synced_at_by_key: dict[str, datetime] = {}

@@ -7,6 +7,7 @@ from itertools import islice
 from typing import Any
 
 import structlog
+from shapely.errors import GEOSException
 from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 
@@ -90,12 +91,12 @@ async def _sync_layers(database: Database, settings: SourceSettings, keys: Seque
             log = logger.bind(zone_type=layer.zone_type, layer_path=layer.url.path)
             try:
                 records = await ZoneLayerClient(http_client, settings, layer).download_zones()
-            except (SourceTimeoutError, SourceUnavailableError) as error:
+                await replace_layer(database, key, records)
+            except (SourceTimeoutError, SourceUnavailableError, GEOSException) as error:
                 log.error("zone_layer_sync_failed", error=str(error))
                 await _schedule_retry(database, key)
                 failed_count += 1
             else:
-                await replace_layer(database, key, records)
                 log.info("zone_layer_synced", zone_count=len(records))
     return failed_count
 
