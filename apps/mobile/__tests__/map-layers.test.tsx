@@ -95,9 +95,9 @@ describe('outlines', () => {
     expect(listOutlineRequests()).toHaveLength(1);
   });
 
-  it('reuses a response that covers the view', async () => {
+  it('sends no request after a short pan', async () => {
     await loadMapAt(18);
-    await loadMapAt(19);
+    await loadMapAt(18, { ...PARCEL_POINT, lat: PARCEL_POINT.lat + 0.0003 });
     expect(listOutlineRequests()).toHaveLength(1);
   });
 

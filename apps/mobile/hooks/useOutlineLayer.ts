@@ -4,20 +4,18 @@ import { fetchOutlines } from '@/services/map.service';
 import { useMapStore } from '@/stores/map.store';
 import type { OutlinesResponse } from '@/types/api';
 import type { MapViewport } from '@/types/map';
-import { computeBounds, containsBounds, scaleBounds } from '@/utils/map/bounds';
+import { computeBounds, containsBounds } from '@/utils/map/bounds';
 import { MIN_PARCEL_ZOOM, TOWN_ZOOM } from '@/utils/map/camera';
-import { getOutlineBounds } from '@/utils/map/layer-bounds';
+import { getOutlineBounds, padOutlineBounds } from '@/utils/map/layer-bounds';
 import { type PolygonRings, selectVisible } from '@/utils/map/shapes';
 
 import { type LayerData, type LayerSource, useLayerData } from './useLayerData';
 
 /** Each outline is a native view. */
 export const MAX_OUTLINE_COUNT = 600;
-// Outlines just outside the view are already drawn when a pan begins.
-const DRAWN_AREA_SCALE = 1.5;
 
 const OUTLINE_SOURCE: LayerSource<OutlinesResponse> = {
-  fetchData: fetchOutlines,
+  fetchData: (bounds, signal) => fetchOutlines(padOutlineBounds(bounds), signal),
   coversBounds: (data, bounds) => data.isComplete && containsBounds(data.bounds, bounds),
 };
 
@@ -41,11 +39,7 @@ export function useOutlineLayer(viewport: MapViewport | null): OutlineLayer {
   const { shapes, isTruncated } = useMemo(() => {
     if (bounds === null) return { shapes: [], isTruncated: false };
     const inView = selectVisible(outlines, bounds, MAX_OUTLINE_COUNT);
-    const withMargin = selectVisible(
-      outlines,
-      scaleBounds(bounds, DRAWN_AREA_SCALE),
-      MAX_OUTLINE_COUNT,
-    );
+    const withMargin = selectVisible(outlines, padOutlineBounds(bounds), MAX_OUTLINE_COUNT);
     const { items } = withMargin.isTruncated ? inView : withMargin;
     return { shapes: items.map(({ rings }) => rings), isTruncated: inView.isTruncated };
   }, [outlines, bounds]);

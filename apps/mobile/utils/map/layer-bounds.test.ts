@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { convertWgs84ToUtm } from '@/utils/geo';
 
-import { getOutlineBounds, getZoneBounds } from './layer-bounds';
+import { getOutlineBounds, getZoneBounds, padOutlineBounds } from './layer-bounds';
 
 function createViewport(lat: number, lon: number, zoom: number) {
   const bounds = { west: lon - 0.01, south: lat - 0.01, east: lon + 0.01, north: lat + 0.01 };
@@ -23,8 +23,8 @@ describe('getOutlineBounds', () => {
     const lon = fc.double({ min: -72, max: -68.4, noNaN: true });
     fc.assert(
       fc.property(lat, lon, (centerLat, centerLon) => {
-        const { west, south, east, north } = getOutlineBounds(
-          createViewport(centerLat, centerLon, 17),
+        const { west, south, east, north } = padOutlineBounds(
+          getOutlineBounds(createViewport(centerLat, centerLon, 17)),
         );
         const start = convertWgs84ToUtm({ lat: south, lon: west });
         const end = convertWgs84ToUtm({ lat: north, lon: east });

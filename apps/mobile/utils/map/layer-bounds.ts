@@ -1,24 +1,34 @@
-import type { GeoBounds } from '@/types/api';
+import type { GeoBounds, LatLon } from '@/types/api';
 import type { MapViewport } from '@/types/map';
 
-import { intersectBounds, scaleBounds } from './bounds';
+import { getBoundsCenter, intersectBounds, scaleBounds } from './bounds';
 import { COUNTRY_BOUNDS, MIN_PARCEL_ZOOM } from './camera';
 
 // Half of 975 m at Dominican latitudes. The API refuses a side longer than 1,000 m.
 const MAX_OUTLINE_HALF_SPAN_DEG = 0.0044;
+const OUTLINE_REQUEST_SCALE = 1.5;
 const LAYER_EXTENT = scaleBounds(COUNTRY_BOUNDS, 1.2);
 // The server clips zones to the request, so the margin keeps the cut edges out of view.
 const ZONE_REQUEST_SCALE = 2;
 
-/** Returns the area whose outlines the map draws, or null when it draws none. */
+function limitOutlineSpan(bounds: GeoBounds, { lat, lon }: LatLon): GeoBounds {
+  return {
+    west: Math.max(bounds.west, lon - MAX_OUTLINE_HALF_SPAN_DEG),
+    south: Math.max(bounds.south, lat - MAX_OUTLINE_HALF_SPAN_DEG),
+    east: Math.min(bounds.east, lon + MAX_OUTLINE_HALF_SPAN_DEG),
+    north: Math.min(bounds.north, lat + MAX_OUTLINE_HALF_SPAN_DEG),
+  };
+}
+
+/** Returns the area that needs outlines, or null when the map draws none. */
 export function getOutlineBounds({ bounds, center, zoom }: MapViewport): GeoBounds | null {
   if (zoom < MIN_PARCEL_ZOOM || intersectBounds(bounds, LAYER_EXTENT) === null) return null;
-  return intersectBounds(bounds, {
-    west: center.lon - MAX_OUTLINE_HALF_SPAN_DEG,
-    south: center.lat - MAX_OUTLINE_HALF_SPAN_DEG,
-    east: center.lon + MAX_OUTLINE_HALF_SPAN_DEG,
-    north: center.lat + MAX_OUTLINE_HALF_SPAN_DEG,
-  });
+  return limitOutlineSpan(bounds, center);
+}
+
+/** Adds the margin that lets a short pan show its outlines at once, without a request. */
+export function padOutlineBounds(bounds: GeoBounds): GeoBounds {
+  return limitOutlineSpan(scaleBounds(bounds, OUTLINE_REQUEST_SCALE), getBoundsCenter(bounds));
 }
 
 /** Returns the part of the view that can hold zones, or null when it is far from the country. */
