@@ -171,7 +171,7 @@ describe('preview', () => {
   it('still allows sharing when the viewer fails', async () => {
     await openExport();
     fireEvent(screen.getByTestId('pdf-view'), 'error');
-    expect(screen.getByText('We could not show the preview')).toBeOnTheScreen();
+    expect(screen.getByText('Preview unavailable')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Share' })).toBeEnabled();
   });
 

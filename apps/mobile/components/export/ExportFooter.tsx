@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button, Footer } from '@/components/ui';
 import type { ExportFile } from '@/services/export.service';
+
+// Below this window width, at normal text size, two labels do not fit beside their icons.
+const MIN_WIDTH_FOR_ICONS = 300;
 
 interface ExportFooterProps {
   /** Null until the file is built. */
@@ -20,19 +23,21 @@ export function ExportFooter({
   onShare,
 }: ExportFooterProps): ReactElement {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   return (
     <Footer direction="row">
       {canPrint && (
         <Button
           variant="secondary"
-          icon="print"
+          icon={hasIcons ? 'print' : undefined}
           label={t('export.print')}
           isDisabled={file === null}
           onPress={() => file && onPrint(file)}
         />
       )}
       <Button
-        icon="ios-share"
+        icon={hasIcons ? 'ios-share' : undefined}
         label={t('export.share')}
         isDisabled={file === null}
         onPress={() => file && onShare(file)}

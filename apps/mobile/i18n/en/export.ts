@@ -17,7 +17,7 @@ export default {
   building: 'Building the file…',
   buildFailed: 'Could not build file',
   buildFailedHelp: 'Check that the phone has free space and try again.',
-  previewFailed: 'We could not show the preview',
+  previewFailed: 'Preview unavailable',
   previewFailedHelp: 'You can still share or print the report.',
   missingSurroundings: 'No surroundings yet: the file draws no neighboring parcels or zones.',
   print: 'Print',

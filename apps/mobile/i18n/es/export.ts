@@ -14,7 +14,7 @@ export default {
   building: 'Preparando el archivo…',
   buildFailed: 'No se pudo crear el archivo',
   buildFailedHelp: 'Revisa que el teléfono tenga espacio libre e inténtalo de nuevo.',
-  previewFailed: 'No pudimos mostrar la vista previa',
+  previewFailed: 'Vista previa no disponible',
   previewFailedHelp: 'Aún puedes compartir o imprimir el informe.',
   missingSurroundings: 'Aún sin entorno: el archivo no dibuja parcelas vecinas ni zonas.',
   print: 'Imprimir',

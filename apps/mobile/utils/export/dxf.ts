@@ -1,12 +1,14 @@
 import type { Locale } from '@/i18n/types';
 import type { Parcel, Surroundings, UtmBounds, UtmPolygon, ZoneType } from '@/types/api';
 import {
+  getBoundsCenter,
   getBoundsSize,
   getParcelBounds,
   getPositionBounds,
   listCorners,
   listRingPositions,
   movePoint,
+  type Point,
 } from '@/utils/diagram';
 import { formatNumber } from '@/utils/format';
 import { convertWgs84ToUtm } from '@/utils/geo';
@@ -28,8 +30,8 @@ import { DxfDrawing, type DxfLayerName } from './dxf-drawing';
 import { wrapText } from './text';
 
 const TEXT_HEIGHT_PER_EXTENT = 1 / 45;
-const MIN_LABEL_HEIGHT_RATIO = 0.25;
-const CAPTION_HEIGHT_RATIO = 0.7;
+const MIN_LABEL_HEIGHT_RATIO = 0.01;
+const SMALL_TEXT_RATIO = 0.75;
 const LINE_SPACING = 1.7;
 const MAX_LINE_LENGTH = 80;
 
@@ -44,26 +46,34 @@ function getTextHeight(bounds: UtmBounds): number {
   return Math.max(width, height) * TEXT_HEIGHT_PER_EXTENT;
 }
 
+/** Returns the distance from the outline that the dimension labels do not reach. */
+function getMargin(bounds: UtmBounds): number {
+  return 5 * getTextHeight(bounds);
+}
+
 function wrapLines(lines: string[]): string[] {
   return lines.flatMap((line) => wrapText(line, MAX_LINE_LENGTH, (text) => text.length));
 }
 
-/** Numbers every vertex and measures every side. Labels shrink with their side, to stay apart. */
-function addDimensions(drawing: DxfDrawing, parcel: Parcel, textHeight: number): void {
+/** Shrinks a label to the side that it belongs to, so that labels stay apart when zoomed in. */
+function fitLabelHeight(text: string, sideLength: number, maxHeight: number): number {
+  const fittingHeight = sideLength / (text.length + 2);
+  return Math.max(maxHeight * MIN_LABEL_HEIGHT_RATIO, Math.min(maxHeight, fittingHeight));
+}
+
+function addDimensions(drawing: DxfDrawing, parcel: Parcel): void {
+  const textHeight = getTextHeight(getParcelBounds(parcel));
   for (const corner of listCorners(parcel, ([x, y]) => ({ x, y }))) {
     const number = String(corner.vertex.number);
-    const numberHeight = Math.max(
-      textHeight * MIN_LABEL_HEIGHT_RATIO,
-      Math.min(textHeight, corner.longerSideLength / (number.length + 1)),
-    );
-    const numberOffset = numberHeight * (0.8 + number.length / 2);
+    const numberHeight = fitLabelHeight(number, corner.longerSideLength, textHeight);
+    const numberOffset = numberHeight * (1 + number.length / 2);
     drawing.addLabel(number, movePoint(corner.point, corner.outwardAngle, numberOffset), {
       layerName: 'TEXT',
       height: numberHeight,
     });
 
     const length = formatNumber(corner.side.gridLengthM, 2);
-    const lengthHeight = Math.min(textHeight * 0.8, corner.sideLength / (length.length + 2));
+    const lengthHeight = fitLabelHeight(length, corner.sideLength, textHeight * SMALL_TEXT_RATIO);
     drawing.addLabel(
       length,
       movePoint(corner.sideMidpoint, corner.sideOutwardAngle, lengthHeight),
@@ -76,33 +86,23 @@ function addDimensions(drawing: DxfDrawing, parcel: Parcel, textHeight: number):
   }
 }
 
-/** Draws the outline, its dimensions, and the title over `captionLines` inside the parcel. */
+/** Draws the outline with its dimensions, and the title centered on `titlePosition`. */
 function addParcel(
   drawing: DxfDrawing,
   subject: ExportSubject,
-  captionLines: string[],
+  titlePosition: Point,
   locale: Locale,
 ): void {
   const { parcel } = subject;
   const isAlert = getInvalidStatus(subject, locale) !== null;
-  const height = getTextHeight(getParcelBounds(parcel));
   for (const ring of listRingPositions(parcel)) {
     drawing.addRing(ring, { layerName: 'PARCEL', isAlert });
   }
-  addDimensions(drawing, parcel, height);
-
-  const { easting, northing } = convertWgs84ToUtm(parcel.interiorPoint);
-  const style = { layerName: 'NOTES', isAlert } as const;
-  drawing.addLabel(
-    getSubjectTitle(subject, locale),
-    { x: easting, y: northing },
-    { ...style, height },
-  );
-
-  const captionHeight = height * CAPTION_HEIGHT_RATIO;
-  wrapLines(captionLines).forEach((line, index) => {
-    const y = northing - (index + 1.5) * captionHeight * LINE_SPACING;
-    drawing.addLabel(line, { x: easting, y }, { ...style, height: captionHeight });
+  addDimensions(drawing, parcel);
+  drawing.addLabel(getSubjectTitle(subject, locale), titlePosition, {
+    layerName: 'NOTES',
+    height: getTextHeight(getParcelBounds(parcel)),
+    isAlert,
   });
 }
 
@@ -119,16 +119,24 @@ function addSurroundings(drawing: DxfDrawing, { neighbors, zones }: Surroundings
   }
 }
 
-/** Writes `lines` below `bounds`. */
-function addNotes(drawing: DxfDrawing, bounds: UtmBounds, lines: string[]): void {
-  const height = getTextHeight(bounds) * CAPTION_HEIGHT_RATIO;
+/** Writes `lines` downward from one line below `origin`, in a size that suits `bounds`. */
+function addNotes(
+  drawing: DxfDrawing,
+  lines: string[],
+  origin: Point,
+  bounds: UtmBounds,
+  { isLeftAligned = false } = {},
+): void {
+  const height = getTextHeight(bounds) * SMALL_TEXT_RATIO;
   wrapLines(lines).forEach((line, index) => {
-    const position = {
-      x: bounds.minEasting,
-      y: bounds.minNorthing - (index + 5) * height * LINE_SPACING,
-    };
-    drawing.addLabel(line, position, { layerName: 'NOTES', height, isLeftAligned: true });
+    const position = { x: origin.x, y: origin.y - (index + 1.5) * height * LINE_SPACING };
+    drawing.addLabel(line, position, { layerName: 'NOTES', height, isLeftAligned });
   });
+}
+
+function addFootnotes(drawing: DxfDrawing, bounds: UtmBounds, lines: string[]): void {
+  const origin = { x: bounds.minEasting, y: bounds.minNorthing - getMargin(bounds) };
+  addNotes(drawing, lines, origin, bounds, { isLeftAligned: true });
 }
 
 export function buildDxf(subject: ExportSubject, locale: Locale): string {
@@ -138,8 +146,14 @@ export function buildDxf(subject: ExportSubject, locale: Locale): string {
   if (surroundings !== null) {
     addSurroundings(drawing, surroundings);
   }
-  addParcel(drawing, subject, [], locale);
-  addNotes(drawing, bounds, [
+  const [centerEasting] = getBoundsCenter(bounds);
+  addParcel(
+    drawing,
+    subject,
+    { x: centerEasting, y: bounds.maxNorthing + getMargin(bounds) },
+    locale,
+  );
+  addFootnotes(drawing, bounds, [
     ...describeSubject(subject, locale).flat(),
     ...(surroundings?.zones ?? []).map(
       (zone) => `${ZONE_LAYERS[zone.zoneType]} = ${getZoneTitle(zone, locale)}`,
@@ -163,9 +177,11 @@ export function buildCollectionDxf(subjects: ExportSubject[], locale: Locale): s
       ...describeRiskRows(subject.risk, locale),
       describeQueryTime(subject.parcel, locale),
     ];
-    addParcel(drawing, subject, captionLines, locale);
+    const { easting: x, northing: y } = convertWgs84ToUtm(subject.parcel.interiorPoint);
+    addParcel(drawing, subject, { x, y }, locale);
+    addNotes(drawing, captionLines, { x, y }, getParcelBounds(subject.parcel));
   }
-  addNotes(drawing, bounds, [
+  addFootnotes(drawing, bounds, [
     describeDisclaimer(locale),
     locale.t('report.sources'),
     locale.t('report.dxf.units'),
