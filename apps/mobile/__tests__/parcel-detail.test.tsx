@@ -1,8 +1,10 @@
 import * as Clipboard from 'expo-clipboard';
 import * as Linking from 'expo-linking';
-import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { createParcel, createRisk, mockApi, renderApp } from '@/testing';
+import { useParcelsStore } from '@/stores/parcels.store';
+import { useSnapshotsStore } from '@/stores/snapshots.store';
+import { createLookupResponse, createParcel, createRisk, mockApi, renderApp } from '@/testing';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
@@ -63,6 +65,17 @@ describe('notices', () => {
   it('warns when the drawn area differs', async () => {
     await openDetail({ parcel: createParcel({ officialAreaM2: 1200 }) });
     expect(screen.getByText('Drawn area differs from official area')).toBeOnTheScreen();
+  });
+
+  it('marks the stored copy while its refresh hangs', async () => {
+    mockApi.onGet('/parcels/parcel-1').reply(() => new Promise(() => undefined));
+    const prepare = async () => {
+      await useParcelsStore.getState().recordLookup(createLookupResponse());
+      useSnapshotsStore.setState({}, true);
+    };
+    await renderApp({ url: '/parcel/parcel-1', prepare });
+    await act(() => jest.advanceTimersByTimeAsync(2000));
+    expect(screen.getByText('Saved copy from Jan 10, 2027')).toBeOnTheScreen();
   });
 
   it('opens another match', async () => {

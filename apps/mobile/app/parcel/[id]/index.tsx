@@ -13,6 +13,7 @@ import { SnapshotPlaceholder } from '@/components/detail/SnapshotPlaceholder';
 import { SummaryCard } from '@/components/detail/SummaryCard';
 import { ParcelMap } from '@/components/map/ParcelMap';
 import { Button, Footer, Notice, showToast } from '@/components/ui';
+import { useIsSlow } from '@/hooks/useIsSlow';
 import { useParcelSnapshot } from '@/hooks/useParcelSnapshot';
 import { useSavedToggle } from '@/hooks/useSavedToggle';
 import { colors } from '@/theme';
@@ -24,6 +25,8 @@ export default function ParcelDetailScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const state = useParcelSnapshot(id);
   const { isSaved, toggleSaved } = useSavedToggle(id);
+  // On a weak signal a refresh takes long to fail, and meanwhile old data must not pass as current.
+  const isRefreshSlow = useIsSlow(state.isRefreshing);
   if (state.status !== 'ready') return <SnapshotPlaceholder {...state} />;
 
   const { snapshot, surroundings } = state;
@@ -52,7 +55,7 @@ export default function ParcelDetailScreen(): ReactElement {
         <ParcelNotices
           snapshot={snapshot}
           changes={state.changes}
-          isSavedCopy={state.isSavedCopy}
+          isSavedCopy={state.isSavedCopy || isRefreshSlow}
           onOpenParcel={(parcelId) => router.push(`/parcel/${parcelId}`)}
         />
         <RiskCard risk={risk} isRetrying={state.isRetryingRisk} onRetry={retryRisk} />
