@@ -28,6 +28,7 @@ scene('search messages', async ({ app, user, page, t, capture }) => {
     ['two-points', 'coords', '18.4861, -69.9312 y 19.4512, -70.6912'],
     ['outside', 'coords', '18.2000, -69.9000'],
     ['link-viewport', 'link', 'https://www.google.com/maps/@19.293679,-70.249759,19z'],
+    ['designation-empty', 'designation', ''],
     ['condominium', 'designation', '400421090689 : B-302'],
     ['law-1542', 'designation', 'Parcela 214-B, D.C. 6'],
     ['utm-datum', 'utm', '402000 2042000 NAD27'],

@@ -70,7 +70,6 @@ export default function PlacesScreen(): ReactElement {
         <View>
           <EmptyState
             icon="search-off"
-            tone="neutral"
             title={t('search.places.emptyTitle')}
             message={t('search.places.emptyMessage')}
             action={{ label: t('common.goToMap'), onPress: openMap }}

@@ -55,13 +55,13 @@ export function SearchInput({
       placeholder={t(`search.fields.${field}.placeholder`)}
       value={text}
       error={error}
+      hint={field === 'designation' && text === '' ? t('search.designationHint') : undefined}
       isMonospace
       keyboardType={KEYBOARD_TYPES[field]}
       returnKeyType={field === 'easting' ? 'next' : 'search'}
       autoCapitalize="none"
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus={field === 'link'}
       onChangeText={onChangeText}
       onSubmitEditing={onSubmit}
       style={styles.input}

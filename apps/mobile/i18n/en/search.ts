@@ -7,6 +7,7 @@ export default {
   showOnMap: 'Show on the map',
   clear: 'Clear',
   emptyClipboard: 'There is no text to paste. Copy it first and allow pasting.',
+  designationHint: 'It is on the title and the survey plan.',
   methods: { coords: 'Coordinates', link: 'Map link', designation: 'Designation', utm: 'UTM 19N' },
   fields: {
     coords: { label: 'Latitude, longitude', placeholder: 'Type or paste here', paste: 'Paste' },
@@ -90,7 +91,7 @@ export default {
     label: 'Place name',
     placeholder: 'Town or province',
     largest: 'Largest cities',
-    free: 'Choosing a place only moves the map. It is not a query.',
+    free: 'Going to a place does not count as a query.',
     kinds: {
       province: 'Province',
       municipality: 'Municipality · {{province}}',

@@ -4,6 +4,7 @@ export default {
   showOnMap: 'Ver en el mapa',
   clear: 'Borrar',
   emptyClipboard: 'No hay texto para pegar. Cópialo primero y permite pegar.',
+  designationHint: 'Aparece en el título y en el plano.',
   methods: { coords: 'Coordenadas', link: 'Enlace', designation: 'Posicional', utm: 'UTM 19N' },
   fields: {
     coords: { label: 'Latitud y longitud', placeholder: 'Escribe o pega aquí', paste: 'Pegar' },
@@ -87,7 +88,7 @@ export default {
     label: 'Nombre del lugar',
     placeholder: 'Municipio o provincia',
     largest: 'Ciudades principales',
-    free: 'Elegir un lugar solo mueve el mapa. No cuenta como consulta.',
+    free: 'Ir a un lugar no cuenta como consulta.',
     kinds: {
       province: 'Provincia',
       municipality: 'Municipio · {{province}}',

@@ -14,6 +14,7 @@ const UNIT_SEPARATOR = ` ?: ?(?:${UNIT_WORD})?| ?- ?(?=[a-z])|,? ${UNIT_WORD}`;
 // A unit has a digit, or is one or two final letters, so "314404388796: llámame" has none.
 const UNIT_SUFFIX = String.raw`(?:${UNIT_SEPARATOR})((?=[a-z-]{0,8}\d)[a-z\d-]{1,16}|[a-z]{1,2}$)`;
 const LABEL = String.raw`(?:(?:designaci[oó]n|designation|catastral|posicional|positional|no|n[uú]m(?:ero)?)[ .:#]{0,3}){0,4}`;
+// On its own, a designation may have any grouping. Groups: digits, unit.
 const WHOLE_TEXT_PATTERN = new RegExp(
   String.raw`^["'(*_]?${LABEL}([\d\s-]{12,60}?)(?:${UNIT_SUFFIX})?["')*_.,;]{0,3}$`,
   'i',
@@ -28,6 +29,7 @@ const GROUPED_DIGITS = [2, 3, 4, 6]
     }),
   )
   .join('|');
+// Digits after "+" or "$", or next to a decimal mark, are a phone number, a price or a coordinate.
 const EMBEDDED_PATTERN = new RegExp(
   String.raw`(?<![\d+$]|\d[.,])(?=\d)(\d{12}|${GROUPED_DIGITS})(?![a-z\d]|[.,]\d)(?:${UNIT_SUFFIX})?`,
   'gi',

@@ -72,6 +72,11 @@ it.each([
   ['signed DMS', 0.3, ({ lat, lon }) => `${formatDms(lat, 'º’”')}, -${formatDms(lon, 'º’”')}`],
   ['unmarked DMS', 0.3, ({ lat, lon }) => `N ${formatDms(lat, '   ')}W ${formatDms(lon, '   ')}`],
   ['decimal minutes', 1.5, ({ lat, lon }) => `N${formatDdm(lat)} W0${formatDdm(lon)}`],
+  [
+    'unmarked decimal minutes',
+    1.5,
+    ({ lat, lon }) => `N ${formatDdm(lat)} W ${formatDdm(lon)}`.replace(/[°']/g, ''),
+  ],
   ['plus code', 3, formatPlusCode],
 ])('round-trips %s coordinates within %d m', (_name, toleranceM, format) => {
   fc.assert(

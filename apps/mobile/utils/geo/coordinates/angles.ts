@@ -24,6 +24,7 @@ const MINUTE_MARK = String.raw` ?(?:'|min(?:ut[eo]s?)?|m(?= ?\d))`;
 const SECOND_MARK = String.raw`(?: ?(?:["']|se[cg](?:[ou]ndo?s?)?)|(?<=m ?[\d.,]{1,12})s)`;
 // Minutes or seconds that a degree mark follows are the next angle's degrees.
 const SUBUNIT = String.raw`(\d{1,2}${FRACTION}?)(?!\d|\.\d| ?°)`;
+// Only whole degrees have minutes, and only whole minutes have seconds.
 const AFTER_INTEGER = String.raw`(?<!\d[.,]\d{1,20}[^\d]{1,10})`;
 
 function compileNotation(body: string): RegExp {

@@ -53,7 +53,10 @@ function findPairs(text: string, notation: RegExp): AnglePair[] {
   const labeledAngles = angles.filter((angle, index) =>
     hasAxisLabel(text.slice(angles[index - 1]?.endIndex, angle.startIndex).slice(-CONTEXT_LENGTH)),
   );
-  return [...pairNeighbors(text, angles), ...pairNeighbors(text, labeledAngles)];
+  const separatedPairs = pairNeighbors(text, labeledAngles).filter(({ context }) =>
+    /\d/.test(context.between),
+  );
+  return [...pairNeighbors(text, angles), ...separatedPairs];
 }
 
 /** A dash in "Ubicación - 18.48" or "Lat-18.48" is punctuation, not a latitude's sign. */

@@ -1,3 +1,5 @@
+// A zone is written as "zona 19 norte", as "19Q" before the coordinates, or as "19Q" after them.
+// Each of the three patterns captures the zone number and its band or hemisphere.
 const HEMISPHERE = '(?:norte|north|sur|south)(?![a-z:=])';
 // E, M and X are bands too, but here they mean easting and meters. A spaced "N" before a
 // seven-digit number labels the northing.
