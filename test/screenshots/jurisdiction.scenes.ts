@@ -1,5 +1,5 @@
 import { DESIGNATION_WITHOUT_DOCUMENTS } from '../portal/documents';
-import { expect, SAMPLES, scene } from '../support';
+import { expect, PORTAL_URL, SAMPLES, scene } from '../support';
 import { submitPortalLogin } from '../support/portal';
 
 const PARCEL_PATH = `/jurisdiction?designation=${SAMPLES.protected.designation}`;
@@ -54,6 +54,10 @@ scene('jurisdiction documents', { tag: '@main' }, async ({ app, user, page, t, c
   await page.getByRole('button', { name: t('common.back') }).click();
   await expect(page.getByText(t('jurisdiction.downloads.done'))).toBeHidden();
   await capture('jurisdiction-downloads', { isFullLength: true });
+
+  await page.getByLabel(t('jurisdiction.downloads.deleteNamed', { title: '' }).trim()).click();
+  await capture('jurisdiction-delete-download');
+  await page.getByRole('button', { name: t('common.cancel') }).click();
 
   await page.getByText('Plano individual').click();
   await expect(page.getByText(firstPage)).toBeVisible({ timeout: 30_000 });
@@ -111,4 +115,18 @@ scene('jurisdiction document states', async ({ app, user, page, portal, t, captu
   await page.clock.fastForward(PORTAL_TIMEOUT_MS);
   await expect(page.getByRole('button', { name: t('common.retry') })).toBeVisible();
   await capture('jurisdiction-document-failed');
+});
+
+scene('jurisdiction unavailable', async ({ app, user, page, t, capture }) => {
+  // Removing the inlined URL from the bundle saves a second export.
+  await page.route('**/*.js', async (route) => {
+    const bundle = await (await route.fetch()).text();
+    await route.fulfill({
+      contentType: 'text/javascript',
+      body: bundle.replace(`"${PORTAL_URL}"`, 'null'),
+    });
+  });
+  await app.open(user, '/jurisdiction');
+  await expect(page.getByText(t('jurisdiction.unavailable.title'))).toBeVisible();
+  await capture('jurisdiction-unavailable');
 });

@@ -22,7 +22,7 @@ function measureScrollOverflow(page: Page): Promise<number> {
   return page.evaluate(() =>
     Math.max(
       0,
-      ...[...document.querySelectorAll('div')]
+      ...Array.from(document.querySelectorAll('div'))
         .filter((element) => getComputedStyle(element).overflowY === 'auto')
         .map((element) => element.scrollHeight - element.clientHeight),
     ),
