@@ -92,7 +92,6 @@ export function listRiskNotes(risk: Risk | null, { t, language }: Locale): strin
     ...(getRiskSummary(risk, t).kind === 'clear' ? [t('parcel.risk.allClear')] : []),
     ...(areAllZoneTypesChecked(risk) ? [] : [t('parcel.risk.notCheckedHelp')]),
     t('parcel.risk.dataDate', { date: formatDate(risk.zoneDataUpdatedAt, language) }),
-    t('parcel.risk.checkedDate', { date: formatDate(risk.computedAt, language) }),
   ];
 }
 
