@@ -1,6 +1,7 @@
 """Prints an exported file as JSON, read by libraries that share no code with the app."""
 
 import json
+import re
 import sys
 from pathlib import Path
 
@@ -59,11 +60,11 @@ def read_kml(path: Path) -> dict[str, object]:
 
 def read_pdf(path: Path) -> dict[str, object]:
     pages = PdfReader(path).pages
-    fonts = [font for page in pages for font in page["/Resources"]["/Font"].values()]
+    font_names = re.findall(r"/BaseFont /(?:\w+\+)?([\w-]+)", path.read_text("latin-1"))
     return {
         "pageTexts": [page.extract_text() for page in pages],
         "pageSizes": [[page.mediabox.width, page.mediabox.height] for page in pages],
-        "fontNames": sorted({font["/BaseFont"].split("+")[-1] for font in fonts}),
+        "fontNames": sorted(set(font_names)),
     }
 
 
