@@ -93,7 +93,7 @@ export const ParcelRow = memo(function ParcelRow({
 const styles = StyleSheet.create({
   container: { marginBottom: 10, borderRadius: radii.card },
   // Keeps the swipe background from showing through the pressed, translucent card.
-  foreground: { borderRadius: radii.card, backgroundColor: colors.background },
+  foreground: { borderRadius: radii.card, backgroundColor: colors.card },
   card: { gap: 10, padding: spacing.md },
   options: { position: 'absolute', top: 1, right: 0, paddingLeft: spacing.xs },
   swipeBackground: {

@@ -40,13 +40,14 @@ export function ParcelRowContent({ row, annotation }: ParcelRowContentProps): Re
         <ParcelThumbnail parcel={parcel} />
         <View style={styles.details}>
           <View style={[styles.line, styles.titleLine]}>
-            <Text
-              variant={label || !parcel.designation ? 'bodyBold' : 'monoBold'}
-              numberOfLines={2}
-              style={styles.flexible}
-            >
-              {label || title}
-            </Text>
+            {label || !parcel.designation ? (
+              <Text variant="bodyBold" numberOfLines={2} style={styles.flexible}>
+                {label || title}
+              </Text>
+            ) : (
+              // With large text the date wraps, because a designation must not break.
+              <Text variant="monoBold">{title}</Text>
+            )}
             <Text variant="caption" color={colors.textSecondary}>
               {formatDate(getEntryTimestamp(entry), language, dateStyle)}
             </Text>
@@ -100,10 +101,14 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   details: { flex: 1, gap: 1 },
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.xs },
-  titleLine: { justifyContent: 'space-between', paddingRight: TITLE_RIGHT_INSET },
+  titleLine: {
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingRight: TITLE_RIGHT_INSET,
+  },
   figureLine: { rowGap: spacing.xs, marginTop: 2 },
   area: { flexGrow: 1 },
   badge: { maxWidth: '100%' },
-  flexible: { flexShrink: 1 },
+  flexible: { flex: 1 },
   note: { flexDirection: 'row', gap: spacing.sm },
 });

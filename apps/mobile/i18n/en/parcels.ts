@@ -46,9 +46,9 @@ export default {
   confirmClear: 'Delete all',
   exportAll: {
     kml: 'Export saved as KML',
-    kmlHint: 'One file for Google Earth',
+    kmlHint: 'For Google Earth',
     dxf: 'Export saved as DXF',
-    dxfHint: 'One file for CAD, in UTM 19N',
+    dxfHint: 'For CAD, in UTM 19N',
     failed: 'Could not build file',
     incomplete_one: 'The copy of {{count}} parcel is missing. Open it online and export again.',
     incomplete_other:

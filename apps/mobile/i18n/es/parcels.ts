@@ -6,7 +6,7 @@ export default {
   undo: 'Deshacer',
   filter: {
     label: 'Filtrar parcelas',
-    placeholder: 'Posicional, nombre o municipio',
+    placeholder: 'Posicional, nombre o lugar',
     clear: 'Borrar filtro',
     showAll: 'Ver todas',
     noResultsTitle: 'Sin resultados',
@@ -45,9 +45,9 @@ export default {
   confirmClear: 'Borrar todo',
   exportAll: {
     kml: 'Exportar guardadas en KML',
-    kmlHint: 'Un archivo para Google Earth',
+    kmlHint: 'Para Google Earth',
     dxf: 'Exportar guardadas en DXF',
-    dxfHint: 'Un archivo para CAD, en UTM 19N',
+    dxfHint: 'Para CAD, en UTM 19N',
     failed: 'No pudimos crear el archivo',
     incomplete_one: 'Falta la copia de {{count}} parcela. Ábrela con conexión y exporta de nuevo.',
     incomplete_other:
