@@ -71,7 +71,7 @@ export function ShortLinkStatus({ errorCode, onRetry }: ShortLinkStatusProps): R
       <View accessible aria-live="polite" aria-busy style={styles.progress}>
         <ActivityIndicator aria-hidden color={colors.primary} />
         <Text variant="smallBold" color={tones.neutral.text} style={styles.text}>
-          {t('search.shortLink.resolving')}
+          {t('search.resolvingShortLink')}
         </Text>
       </View>
     );
@@ -80,7 +80,7 @@ export function ShortLinkStatus({ errorCode, onRetry }: ShortLinkStatusProps): R
     <Notice
       tone="danger"
       icon={errorCode === 'network' ? 'wifi-off' : 'link-off'}
-      message={errorCode === 'network' ? t('search.shortLink.offline') : t(`errors.${errorCode}`)}
+      message={errorCode === 'network' ? t('search.causes.short_link') : t(`errors.${errorCode}`)}
     >
       {errorCode !== 'link_not_allowed' && (
         <Button

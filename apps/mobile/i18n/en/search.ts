@@ -47,6 +47,7 @@ export default {
     name_only: 'No coordinates in this link',
     route_without_destination: 'No coordinates in this link for the destination of its route.',
     multiple_links: 'There is more than one link here. Keep only the one to look up.',
+    short_link: 'Connection needed to open a short link.',
     utm_format: 'Enter the easting and northing in meters.',
     easting_format: 'Enter the easting in meters, such as 402000.00',
     northing_format: 'Enter the northing in meters, such as 2042000.00',
@@ -57,10 +58,7 @@ export default {
     law_1542_name: 'Enter 12 digits',
     multiple_designations: 'There is more than one designation here. Keep only the one to look up.',
   },
-  shortLink: {
-    resolving: 'Opening the short link…',
-    offline: 'Connection needed to open a short link.',
-  },
+  resolvingShortLink: 'Opening the short link…',
   pinHelp: {
     title: 'Share a dropped pin',
     open: 'Open the place in your map app.',

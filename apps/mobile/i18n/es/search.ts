@@ -44,6 +44,7 @@ export default {
     name_only: 'Este enlace no tiene coordenadas',
     route_without_destination: 'Este enlace es una ruta y no trae las coordenadas del destino.',
     multiple_links: 'Aquí hay más de un enlace. Deja solo el que quieres consultar.',
+    short_link: 'Se necesita conexión para abrir un enlace corto.',
     utm_format: 'Escribe el este y el norte en metros.',
     easting_format: 'Escribe el este en metros, como 402000.00',
     northing_format: 'Escribe el norte en metros, como 2042000.00',
@@ -54,10 +55,7 @@ export default {
     law_1542_name: 'Escribe 12 dígitos',
     multiple_designations: 'Aquí hay más de una designación. Deja solo la que quieres consultar.',
   },
-  shortLink: {
-    resolving: 'Abriendo el enlace corto…',
-    offline: 'Se necesita conexión para abrir un enlace corto.',
-  },
+  resolvingShortLink: 'Abriendo el enlace corto…',
   pinHelp: {
     title: 'Comparte un marcador',
     open: 'Abre el lugar en tu app de mapas.',

@@ -33,7 +33,7 @@ export interface DesignationInterpretation {
 
 export interface InvalidInterpretation {
   status: 'invalid';
-  cause: Exclude<FailureCause, 'short_link'>;
+  cause: FailureCause;
   field: SearchField;
 }
 
