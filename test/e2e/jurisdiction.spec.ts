@@ -157,6 +157,16 @@ test.describe('when connected', () => {
     expect(await listStorageKeysWithPassword(page)).toEqual([]);
   });
 
+  test('the same user has to connect again after a sign-out', async ({ app, user, page }) => {
+    await page.goto('/account');
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await app.signIn(user.email);
+    await expect(page.getByRole('tab', { name: 'Account' })).toBeVisible();
+    await page.goto('/jurisdiction');
+    await expect(page.getByText('Connect your Jurisdiction account')).toBeVisible();
+  });
+
   test("another user's sign-in removes the password", async ({ app, page, request }) => {
     await app.open(await TestUser.signIn(request, 'en'));
     await expect.poll(() => listStorageKeysWithPassword(page)).toEqual([]);
