@@ -58,11 +58,11 @@ export function QuotaCard({ account, onPress }: QuotaCardProps): ReactElement {
 
       <Text variant="figure" color={TEXT_COLOR}>
         {isLimited
-          ? t('account.quota.remaining', { count: remainingCount })
+          ? `${t('account.quota.remaining', { count: remainingCount })} `
           : t('account.quota.unlimited')}
         {isLimited && (
           <Text variant="figureSmall" color={TEXT_COLOR} style={styles.limit}>
-            {` ${t('account.quota.limit', { limit: monthlyLimit })}`}
+            {t('account.quota.limit', { limit: monthlyLimit })}
           </Text>
         )}
       </Text>
@@ -87,7 +87,7 @@ export function QuotaCard({ account, onPress }: QuotaCardProps): ReactElement {
             </Text>
           )}
         </View>
-        <Text variant="captionBold" color={TEXT_COLOR}>
+        <Text variant="captionBold" color={TEXT_COLOR} style={styles.link}>
           {t('account.quota.viewPlans')}
         </Text>
       </View>
@@ -118,5 +118,6 @@ const styles = StyleSheet.create({
   },
   limit: { lineHeight: typography.figure.lineHeight },
   footer: { alignItems: 'flex-end', marginTop: spacing.sm },
+  link: { marginLeft: 'auto' },
   details: { flexShrink: 1, gap: 2 },
 });

@@ -8,7 +8,7 @@ export default {
   monthlyLimit: '{{limit}} queries per month',
   unlimited: 'Unlimited queries',
   features: {
-    riskAndExports: 'Environmental risk, PDF, KML, KMZ and DXF',
+    riskAndExports: 'Environmental risk, PDF, KML, KMZ, DXF',
     everythingInFree: 'Everything in Free',
     jurisdiction: 'Jurisdiction titles and plans',
     prioritySupport: 'Priority support',
