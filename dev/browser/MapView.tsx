@@ -1,4 +1,4 @@
-import 'leaflet/dist/leaflet.css';
+import './map.css';
 
 import * as L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
@@ -130,6 +130,7 @@ export function BrowserMapView(props: MapViewProps): ReactElement {
       maxZoom: MAX_ZOOM,
       zoomSnap: 0,
       wheelPxPerZoomLevel: 20,
+      boxZoom: false,
       zoomControl: false,
       attributionControl: false,
       doubleClickZoom: false,

@@ -3,7 +3,6 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { lookUp } from '@/hooks/useParcelLookup';
 import { playHaptic } from '@/services/haptics.service';
-import { useLookupStore } from '@/stores/lookup.store';
 import { useMapStore } from '@/stores/map.store';
 import { useParcelsStore } from '@/stores/parcels.store';
 import { useSessionStore } from '@/stores/session.store';

@@ -187,6 +187,19 @@ describe('the base map', () => {
     expect(getMap()).toHaveProp('baseMap', 'satellite');
     expect(await AsyncStorage.getItem('map-preferences')).toContain('"baseMap":"satellite"');
   });
+
+  it('switches when the choice cannot be stored', async () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation();
+    await renderApp();
+    await pressButton('Map layers');
+    jest.mocked(AsyncStorage.setItem).mockRejectedValueOnce(new Error('SQLITE_FULL'));
+    fireEvent.press(screen.getByRole('radio', { name: 'Satellite' }));
+    await advanceTime();
+
+    expect(getMap()).toHaveProp('baseMap', 'satellite');
+    expect(warn).toHaveBeenCalledWith('Map preferences write failed', expect.any(Error));
+    warn.mockRestore();
+  });
 });
 
 describe('a saved parcel', () => {

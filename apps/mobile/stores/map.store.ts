@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 import type { LatLon } from '@/types/api';
 import type { BaseMap, MapCamera } from '@/types/map';
@@ -23,6 +23,15 @@ interface MapStore extends MapPreferences {
   /** Moves the map without a query. `offerLookup` marks `point` as approximate. */
   showPoint: (point: LatLon, options: { zoom: number; offerLookup?: boolean }) => void;
 }
+
+// After a failed write, as on a full disk, the preferences still apply until the app closes.
+const PREFERENCE_STORAGE: StateStorage = {
+  ...AsyncStorage,
+  setItem: (key, value) =>
+    AsyncStorage.setItem(key, value).catch((error) =>
+      console.warn('Map preferences write failed', error),
+    ),
+};
 
 export const useMapStore = create<MapStore>()(
   persist(
@@ -47,7 +56,7 @@ export const useMapStore = create<MapStore>()(
     {
       name: 'map-preferences',
       version: 1,
-      storage: createJSONStorage(() => AsyncStorage),
+      storage: createJSONStorage(() => PREFERENCE_STORAGE),
       // Preferences belong to the device, so the camera, which reveals a user's land, is left out.
       partialize: ({ baseMap, showsOutlines, showsZones, showsHint }): MapPreferences => ({
         baseMap,

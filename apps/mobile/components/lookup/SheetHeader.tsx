@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton, type IconName, IconTile, Text } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { colors, spacing, type Tone } from '@/theme';
+
+// On a narrower screen, or with larger text, the title needs the tile's space.
+const MIN_WIDTH_WITH_TILE = 350;
 
 interface SheetHeaderProps {
   title: string;
@@ -15,9 +18,11 @@ interface SheetHeaderProps {
 
 export function SheetHeader({ title, subject, tile, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useLocale();
+  const { width, fontScale } = useWindowDimensions();
+  const hasTileSpace = width / fontScale >= MIN_WIDTH_WITH_TILE;
   return (
     <View style={styles.header}>
-      {tile && <IconTile {...tile} isRound />}
+      {tile && hasTileSpace && <IconTile {...tile} isRound />}
       <View style={styles.texts}>
         <Text role="heading" variant="heading">
           {title}
