@@ -1,4 +1,5 @@
 import asyncio
+import sys
 from collections.abc import Awaitable, Callable, Coroutine, Iterable
 from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
@@ -7,8 +8,17 @@ from typing import Any, Generic, TypeVar, TypeVarTuple
 T = TypeVar("T")
 Arguments = TypeVarTuple("Arguments")
 
+# While a thread computes, the event loop waits this long for the GIL after each system call. At
+# the default of 5 ms, drawing would add tens of milliseconds to every lookup.
+THREAD_SWITCH_INTERVAL_SECONDS = 0.0001
+
 # Separate from the default executor, so that a lookup's thread work never queues behind drawing.
-_BACKGROUND_EXECUTOR = ThreadPoolExecutor(max_workers=1, thread_name_prefix="background")
+_BACKGROUND_EXECUTOR = ThreadPoolExecutor(
+    max_workers=1,
+    thread_name_prefix="background",
+    initializer=sys.setswitchinterval,
+    initargs=(THREAD_SWITCH_INTERVAL_SECONDS,),
+)
 
 
 async def run_background_task(function: Callable[[*Arguments], T], *arguments: *Arguments) -> T:

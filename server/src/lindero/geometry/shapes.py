@@ -65,7 +65,7 @@ def list_polygon_coordinates(shape: BaseGeometry, decimal_count: int) -> list[Po
     return [
         [
             [(x, y) for x, y in shapely.get_coordinates(ring).round(decimal_count).tolist()]
-            for ring in shapely.get_rings(polygon)
+            for ring in (polygon.exterior, *polygon.interiors)
         ]
         for polygon in list_polygons(shape)
     ]

@@ -1,6 +1,5 @@
 """Parcel outlines for the map: geometry only, too coarse for a survey."""
 
-import math
 from collections.abc import Sequence
 from itertools import islice
 
@@ -15,7 +14,7 @@ from lindero.geometry.rounding import round_rings_to_wgs84
 from lindero.map.schemas import GeoBounds, Outline, OutlinesResponse
 from lindero.map.view import convert_view_to_utm
 from lindero.parcels.context import ParcelContext
-from lindero.sources.record_set import RecordSet, list_distinct_records
+from lindero.sources.record_set import RecordSet, list_nearest_records
 
 MAX_VIEW_SIDE_M = 1000
 # Clients measure their view on a sphere, which differs from the ellipsoid by less than this.
@@ -25,18 +24,6 @@ MAX_VERTEX_COUNT = 30_000
 PRECISION_M = 0.5
 # A closed triangle.
 MIN_RING_LENGTH = 4
-
-
-def _list_polygons(record_sets: Sequence[RecordSet], view: Bounds) -> list[PolygonCoordinates]:
-    """Return the polygons nearest to the center of `view` first."""
-    polygons = [
-        rings
-        for record in list_distinct_records(record_sets, view)
-        for rings in record.published_polygons
-        if rings and rings[0]
-    ]
-    center = view.center
-    return sorted(polygons, key=lambda rings: math.dist(rings[0][0], center))
 
 
 def _limit_polygons(polygons: Sequence[PolygonCoordinates]) -> list[PolygonCoordinates]:
@@ -67,7 +54,8 @@ def _build_outlines(polygons: Sequence[PolygonCoordinates]) -> list[Outline]:
 def _build_response(
     record_sets: Sequence[RecordSet], view: Bounds, geo_view: GeoBounds
 ) -> OutlinesResponse:
-    polygons = _list_polygons(record_sets, view)
+    records = list_nearest_records(record_sets, view)
+    polygons = [rings for record in records for rings in record.published_polygons if rings]
     kept_polygons = _limit_polygons(polygons)
     has_all_records = all(record_set.is_complete for record_set in record_sets)
     return OutlinesResponse(

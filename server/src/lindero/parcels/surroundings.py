@@ -1,7 +1,7 @@
 """The neighboring outlines and zones that a report draws around a parcel."""
 
-import math
 from collections.abc import Sequence
+from itertools import islice
 
 from shapely.geometry.base import BaseGeometry
 
@@ -21,7 +21,7 @@ from lindero.parcels.identity import SAME_BOUNDARY_RATIO, group_by_base_id
 from lindero.parcels.registry import Traffic
 from lindero.parcels.schemas import Surroundings, UtmBounds, ZoneShape
 from lindero.quota.user_parcels import get_user_parcel
-from lindero.sources.record_set import RecordSet, list_distinct_records
+from lindero.sources.record_set import RecordSet, list_nearest_records
 from lindero.zones.drawing import draw_zones
 
 VIEW_TO_PARCEL_RATIO = 3
@@ -65,18 +65,15 @@ def _list_neighbors(
     record_sets: Sequence[RecordSet], parcel: BaseGeometry, view: Bounds
 ) -> tuple[list[PolygonCoordinates], bool]:
     """Return the nearest parcels that are not annulled, and whether that is all of them."""
-    shapes = [
-        record.shape
-        for group in group_by_base_id(list_distinct_records(record_sets, view)).values()
+    records = [
+        record
+        for group in group_by_base_id(list_nearest_records(record_sets, view)).values()
         if not any(record.is_annulled for record in group)
         for record in group
-        if record.polygons
     ]
-    center = view.center
-    neighbors = sorted(
-        (shape for shape in shapes if not _is_same_boundary(shape, parcel)),
-        key=lambda shape: math.dist(get_bounds(shape).center, center),
-    )
+    # Shapes are built lazily, and one past the limit shows that there are more.
+    shapes = (r.shape for r in records if r.polygons and not _is_same_boundary(r.shape, parcel))
+    neighbors = list(islice(shapes, MAX_NEIGHBOR_COUNT + 1))
     clipped_shapes = [clip_shape(shape, view) for shape in neighbors[:MAX_NEIGHBOR_COUNT]]
     drawn_shapes = simplify_to_limit(
         clipped_shapes, NEIGHBOR_TOLERANCE_M, MAX_NEIGHBOR_VERTEX_COUNT

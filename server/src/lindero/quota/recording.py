@@ -6,7 +6,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import Text, bindparam, literal, select, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lindero.auth.sessions import AuthenticatedUser
 from lindero.database import Database
@@ -35,15 +35,13 @@ _LOCK_USAGE = (
         set_={"used_count": QueryUsage.used_count},
     )
     .returning(QueryUsage.used_count)
-    .execution_options(dml_strategy="raw")
 )
 _INCREMENT_USAGE = (
     update(QueryUsage)
     .where(QueryUsage.user_id == bindparam("owner_id"), QueryUsage.period_key == bindparam("key"))
     .values(used_count=QueryUsage.used_count + 1)
-    .execution_options(dml_strategy="core_only")
 )
-_INSERT_QUERY = insert(Query).execution_options(dml_strategy="raw")
+_INSERT_QUERY = insert(Query)
 
 
 @dataclass(frozen=True)
@@ -55,9 +53,9 @@ class QueryInput:
     point: UtmPoint | None = None
 
 
-async def _lock_usage(session: AsyncSession, user_id: UUID, period_key: str) -> int:
+async def _lock_usage(connection: AsyncConnection, user_id: UUID, period_key: str) -> int:
     """Return the used count, and hold off the user's other lookups until the commit."""
-    used_count = await session.scalar(_LOCK_USAGE, {"owner_id": user_id, "key": period_key})
+    used_count = await connection.scalar(_LOCK_USAGE, {"owner_id": user_id, "key": period_key})
     if used_count is None:
         raise UnauthorizedError("account was deleted during the lookup")
     return used_count
@@ -77,11 +75,12 @@ async def record_query(
     """
     period_key, query_id = get_period_key(), uuid4()
     async with database.begin() as session:
-        quota = build_quota(user, period_key, await _lock_usage(session, user.id, period_key))
+        connection = await session.connection()
+        quota = build_quota(user, period_key, await _lock_usage(connection, user.id, period_key))
         is_counted = False
         if parcels:
             new_count = await save_user_parcels(
-                session,
+                connection,
                 parcels,
                 user_id=user.id,
                 period_key=period_key,
@@ -93,7 +92,7 @@ async def record_query(
                 raise build_quota_error(quota)
             is_counted = new_count > 0 and not is_exhausted
 
-        await session.execute(
+        await connection.execute(
             _INSERT_QUERY,
             {
                 "id": query_id,
@@ -109,7 +108,7 @@ async def record_query(
         )
         if not is_counted:
             return quota
-        await session.execute(_INCREMENT_USAGE, {"owner_id": user.id, "key": period_key})
+        await connection.execute(_INCREMENT_USAGE, {"owner_id": user.id, "key": period_key})
         await publish_event(session, EventType.QUOTA_CHANGED, user.id)
         return build_quota(user, period_key, quota.used_count + 1)
 
@@ -121,9 +120,10 @@ async def record_refresh(
     if not parcels:
         return
     async with database.begin() as session:
-        await _lock_usage(session, stored.user_id, stored.period_key)
+        connection = await session.connection()
+        await _lock_usage(connection, stored.user_id, stored.period_key)
         await save_user_parcels(
-            session,
+            connection,
             parcels,
             user_id=stored.user_id,
             period_key=stored.period_key,

@@ -71,10 +71,13 @@ async def check_quota(database: Database, user: AuthenticatedUser, target: UtmPo
     """
     if user.entitlement.monthly_limit is None:
         return
+    period_key = get_period_key()
+    parameters = {"user_id": user.id, "period_key": period_key}
+    used_count = (await database.execute_statement(_SELECT_USED_COUNT, parameters)).scalar()
+    quota = build_quota(user, period_key, used_count or 0)
+    if quota.remaining_count != 0:
+        return
     async with database.autocommit() as session:
-        quota = await get_quota(session, user)
-        if quota.remaining_count != 0:
-            return
         if isinstance(target, str):
             is_recorded = target in await list_period_designations(session, user)
         else:

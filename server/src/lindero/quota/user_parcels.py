@@ -7,7 +7,7 @@ from uuid import UUID
 from shapely.geometry.base import BaseGeometry
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from lindero.database import Database
 from lindero.errors import NotFoundError
@@ -17,14 +17,10 @@ from lindero.models.spatial import build_shape_values
 
 _UPDATED_COLUMNS = ("wkb", *Bounds._fields, "lookup_easting", "lookup_northing")
 _insert_parcel = insert(UserParcel)
-_UPSERT_PARCEL = (
-    _insert_parcel.on_conflict_do_update(
-        index_elements=[UserParcel.user_id, UserParcel.parcel_id, UserParcel.period_key],
-        set_={name: _insert_parcel.excluded[name] for name in _UPDATED_COLUMNS},
-    )
-    .returning(UserParcel.first_query_id)
-    .execution_options(dml_strategy="raw")
-)
+_UPSERT_PARCEL = _insert_parcel.on_conflict_do_update(
+    index_elements=[UserParcel.user_id, UserParcel.parcel_id, UserParcel.period_key],
+    set_={name: _insert_parcel.excluded[name] for name in _UPDATED_COLUMNS},
+).returning(UserParcel.first_query_id)
 
 
 class DeliveredParcel(Protocol):
@@ -37,7 +33,7 @@ class DeliveredParcel(Protocol):
 
 
 async def save_user_parcels(
-    session: AsyncSession,
+    connection: AsyncConnection,
     parcels: Sequence[DeliveredParcel],
     *,
     user_id: UUID,
@@ -59,7 +55,7 @@ async def save_user_parcels(
         }
         for parcel in parcels
     ]
-    return list(await session.scalars(_UPSERT_PARCEL, rows)).count(query_id)
+    return list(await connection.scalars(_UPSERT_PARCEL, rows)).count(query_id)
 
 
 async def get_user_parcel(database: Database, user_id: UUID, parcel_id: str) -> UserParcel:

@@ -68,11 +68,13 @@ class RecordSet:
         )
 
 
-def list_distinct_records(record_sets: Iterable[RecordSet], bounds: Bounds) -> list[RegistryRecord]:
-    """Return the records near `bounds`, once each even when they span several cells."""
-    documents = dict.fromkeys(
-        record_set.documents[index]
-        for record_set in record_sets
-        for index in record_set.find_indexes(bounds)
-    )
+def list_nearest_records(record_sets: Iterable[RecordSet], bounds: Bounds) -> list[RegistryRecord]:
+    """Return the records near `bounds`, nearest to its center first and once across cells."""
+    distances_by_document = {}
+    for record_set in record_sets:
+        centers = record_set.record_bounds.reshape(-1, 2, 2).mean(axis=1)
+        distances = np.linalg.norm(centers - bounds.center, axis=1).tolist()
+        for index in record_set.find_indexes(bounds):
+            distances_by_document[record_set.documents[index]] = distances[index]
+    documents = sorted(distances_by_document, key=distances_by_document.__getitem__)
     return [RegistryRecord.model_validate_json(document) for document in documents]
