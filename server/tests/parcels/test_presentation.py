@@ -1,4 +1,6 @@
 import pytest
+from hypothesis import assume, given
+from hypothesis import strategies as st
 from shapely.geometry import MultiPolygon, Point, shape
 
 from lindero.clock import get_now
@@ -13,14 +15,36 @@ HOLED_LOT = create_lot().difference(create_lot(15, 15, 10, 20))
 TWO_PART_LOT = MultiPolygon([HOLED_LOT, create_lot(y=100)])
 
 
-def present(geometry, **attributes):
-    record = RegistryRecord(
+positions = st.tuples(st.integers(400_000, 400_008), st.integers(2_040_000, 2_040_008))
+random_rings = st.lists(positions, min_size=3, max_size=8)
+
+
+def create_record(polygons, **attributes):
+    return RegistryRecord(
         status="approved",
         legal_layer="law_108_05",
         attributes=ParcelAttributes(**attributes),
-        published_polygons=list_polygon_coordinates(geometry, 4),
+        published_polygons=polygons,
     )
+
+
+def present_record(record):
     return build_parcel(Match("id", record.status, record, get_now()))
+
+
+def present(geometry, **attributes):
+    return present_record(create_record(list_polygon_coordinates(geometry, 4), **attributes))
+
+
+@given(st.lists(st.lists(random_rings, min_size=1, max_size=3), min_size=1, max_size=2))
+def test_any_rings_with_an_area_give_a_parcel_with_positive_measures(polygons):
+    record = create_record(polygons)
+    assume(record.has_boundary)
+
+    parcel = present_record(record)
+
+    assert parcel.computed_area_m2 > 0
+    assert min(side.length_m for side in parcel.sides) > 0
 
 
 def test_vertex_numbers_continue_across_parts_and_holes():

@@ -30,6 +30,7 @@ def test_third_ordinate_is_dropped():
         None,
         {"type": "Point", "coordinates": RING[0]},
         {"type": "MultiPolygon", "coordinates": [[]]},
+        {"type": "Polygon", "coordinates": [RING, RING]},
         create_polygon([]),
         create_polygon(RING[:2]),
     ],
@@ -37,7 +38,7 @@ def test_third_ordinate_is_dropped():
 def test_geometry_without_area_gives_a_record_without_a_boundary(geometry):
     [record] = parse(geometry).records
 
-    assert record.polygons == []
+    assert not record.has_boundary
 
 
 @pytest.mark.parametrize(

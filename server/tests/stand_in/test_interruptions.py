@@ -3,11 +3,11 @@
 import asyncio
 
 import pytest
-from sqlalchemy import func, select
 
 from dev.source_server.samples import SAMPLE_PARCELS
 from dev.source_server.state import Behavior
 from lindero.models.parcels import ParcelIdentity, RegistryCacheEntry
+from tests.helpers.databases import count_rows
 from tests.helpers.fake_registry import build_view, create_lot, tap
 from tests.helpers.processes import build_environment, start_api_process
 from tests.helpers.waiting import wait_until
@@ -18,11 +18,6 @@ LOT = SAMPLE_PARCELS["protected"].geometry
 @pytest.fixture
 def start_api(settings):
     return lambda: start_api_process(build_environment(settings))
-
-
-async def count_rows(database, model):
-    async with database.autocommit() as session:
-        return await session.scalar(select(func.count()).select_from(model))
 
 
 async def abandon_request(api_client, sources, request):

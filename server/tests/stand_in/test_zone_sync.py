@@ -13,6 +13,7 @@ from lindero.clock import get_now
 from lindero.models.zones import ZonePiece
 from lindero.zones.risk import assess_risk
 from lindero.zones.sync import refresh_due_zone_layers, sync_zone_layers
+from tests.helpers.databases import count_rows
 from tests.helpers.fake_registry import get_parcel, tap
 from tests.helpers.waiting import wait_until
 
@@ -97,16 +98,12 @@ async def test_refresh_killed_during_the_swap_keeps_the_previous_copy(database, 
 
 
 async def test_concurrent_syncs_store_one_copy(database, settings):
-    async def count_pieces():
-        async with database.autocommit() as session:
-            return await session.scalar(select(func.count(ZonePiece.id)))
-
     await sync_zone_layers(database, settings)
-    expected_count = await count_pieces()
+    expected_count = await count_rows(database, ZonePiece)
 
     await asyncio.gather(*(sync_zone_layers(database, settings) for _ in range(3)))
 
-    assert await count_pieces() == expected_count
+    assert await count_rows(database, ZonePiece) == expected_count
 
 
 @pytest.mark.parametrize(("age_hours", "expected_area_m2"), [(23, 250), (25, 0)])
@@ -120,6 +117,16 @@ async def test_worker_refreshes_a_layer_daily(
         await refresh_due_zone_layers(database, settings)
 
     assert await get_protected_area_m2(database, settings) == expected_area_m2
+
+
+@pytest.mark.parametrize(("age_days", "is_kept"), [(2, True), (9, False)])
+async def test_worker_deletes_a_removed_layer_after_a_week(database, settings, age_days, is_kept):
+    await sync_zone_layers(database, settings)
+
+    with time_machine.travel(get_now() + timedelta(days=age_days)):
+        await refresh_due_zone_layers(database, settings.model_copy(update={"zone_layers": ()}))
+
+    assert bool(await count_rows(database, ZonePiece)) is is_kept
 
 
 async def test_worker_waits_before_retrying_a_failed_layer(database, settings, sources):

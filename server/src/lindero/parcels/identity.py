@@ -106,7 +106,7 @@ def assign_ids(
     the parcel that it overlaps, and otherwise annuls `base_id`.
     """
     known_shapes = {parcel_id: known.shape for parcel_id, known in known_parcels.items()}
-    groups = _group_by_boundary([r for r in records if not r.is_annulled and r.polygons])
+    groups = _group_by_boundary([r for r in records if not r.is_annulled and r.has_boundary])
     ids_by_index = _match_known_ids([group[0].shape for group in groups], known_shapes)
 
     records_by_id: dict[str, list[RegistryRecord]] = {}
@@ -135,7 +135,7 @@ def contradicts_known_parcels(
     known_shapes = {parcel_id: known.shape for parcel_id, known in known_parcels.items()}
     has_annulment = any(record.is_annulled for record in records)
     for record in records:
-        if known_parcels and not record.is_annulled and record.polygons:
+        if known_parcels and not record.is_annulled and record.has_boundary:
             known_id = _find_closest_id(record.shape, known_shapes, SAME_BOUNDARY_RATIO)
             if known_id is None or (known_parcels[known_id].is_annulled and not has_annulment):
                 return True

@@ -45,7 +45,7 @@ class IdentifiedParcel:
         """Return the first record that has a boundary, and contains `point` if one is given."""
         is_annulled = any(record.is_annulled for record in self.records)
         for record in self.records:
-            if record.polygons and (point is None or record.contains_point(point)):
+            if record.has_boundary and (point is None or record.contains_point(point)):
                 status = ParcelStatus.ANNULLED if is_annulled else record.status
                 return Match(self.id, status, record, self.fetched_at)
         return None

@@ -72,7 +72,7 @@ def _list_neighbors(
         for record in group
     ]
     # Shapes are built lazily, and one past the limit shows that there are more.
-    shapes = (r.shape for r in records if r.polygons and not _is_same_boundary(r.shape, parcel))
+    shapes = (r.shape for r in records if r.has_boundary and not _is_same_boundary(r.shape, parcel))
     neighbors = list(islice(shapes, MAX_NEIGHBOR_COUNT + 1))
     clipped_shapes = [clip_shape(shape, view) for shape in neighbors[:MAX_NEIGHBOR_COUNT]]
     drawn_shapes = simplify_to_limit(

@@ -50,13 +50,18 @@ class RegistryRecord(BaseModel):
 
     @cached_property
     def polygons(self) -> list[PolygonCoordinates]:
-        """The published rings that enclose an area; empty when the record has no boundary."""
+        """The published rings that enclose an area."""
         return drop_degenerate_rings(self.published_polygons)
 
     @cached_property
     def shape(self) -> BaseGeometry:
-        """The valid area; empty when the record has no boundary."""
+        """The area, repaired if the rings are invalid."""
         return build_shape(self.polygons)
+
+    @property
+    def has_boundary(self) -> bool:
+        """False for a null or degenerate geometry, and for an exterior that its holes cover."""
+        return not self.shape.is_empty
 
     def contains_point(self, point: UtmPoint) -> bool:
         """A point on the boundary is contained; a point in a hole is not."""
