@@ -1,4 +1,4 @@
-import { TZDateMini } from '@date-fns/tz';
+import { UTCDateMini } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
@@ -7,7 +7,7 @@ import type { Language, LatLon } from '@/types/api';
 
 const SQUARE_METERS_PER_TAREA = 628.86;
 // Atlantic Standard Time. The country observes no daylight saving time.
-const DOMINICAN_UTC_OFFSET = '-04:00';
+const DOMINICAN_UTC_OFFSET_MS = -4 * 60 * 60 * 1000;
 const DATE_ONLY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
 const DATE_LOCALES = { es, en: enUS };
 const DATE_PATTERNS = {
@@ -76,12 +76,13 @@ export function formatBearing(bearingDeg: number, language: Language): string {
   return `${isNorth ? 'N' : 'S'} ${degrees}°${minutes}' ${isEast ? 'E' : westLetter}`;
 }
 
-/** Reads an ISO date or timestamp in Dominican time, whatever the device's time zone. */
+/**
+ * Returns a date whose calendar fields are the Dominican ones of an ISO date or timestamp, whatever
+ * the device's time zone. It is for formatting and calendar arithmetic, not an instant.
+ */
 export function toDominicanDate(isoText: string): Date {
-  const timestamp = DATE_ONLY_PATTERN.test(isoText)
-    ? `${isoText}T00:00:00${DOMINICAN_UTC_OFFSET}`
-    : isoText;
-  return new TZDateMini(timestamp, DOMINICAN_UTC_OFFSET);
+  const offsetMs = DATE_ONLY_PATTERN.test(isoText) ? 0 : DOMINICAN_UTC_OFFSET_MS;
+  return new UTCDateMini(Date.parse(isoText) + offsetMs);
 }
 
 export function formatDate(
