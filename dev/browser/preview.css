@@ -7,7 +7,7 @@ body {
   position: relative;
   max-width: 430px;
   margin: 0 auto;
-  overflow: hidden;
+  overflow: clip;
 }
 
 /* The app draws its own focus border, as it does on a phone. */

@@ -76,7 +76,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  scrim: { overflow: 'hidden', backgroundColor: applyOpacity(colors.scrim, 0.4) },
+  scrim: { backgroundColor: applyOpacity(colors.scrim, 0.4) },
   container: { flex: 1 },
   backdrop: { flexGrow: 1 },
   panel: {
