@@ -35,7 +35,7 @@ export default {
     gridBearing: 'Grid bearing',
     geodesicLength: 'Geodesic',
     gridLength: 'Grid',
-    part: 'Part {{partNumber}}',
+    part: 'Outer boundary of part {{partNumber}}',
     hole: 'Hole in part {{partNumber}} (not part of the parcel)',
   },
   kml: {

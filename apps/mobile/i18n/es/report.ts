@@ -33,7 +33,7 @@ export default {
     gridBearing: 'Rumbo cuadr.',
     geodesicLength: 'Geodésica',
     gridLength: 'Cuadrícula',
-    part: 'Parte {{partNumber}}',
+    part: 'Lindero exterior de la parte {{partNumber}}',
     hole: 'Hueco de la parte {{partNumber}} (no pertenece a la parcela)',
   },
   kml: {

@@ -18,7 +18,7 @@ import { CONTENT_HEIGHT, CONTENT_WIDTH } from './styles';
 
 const ROW_HEIGHT = 20;
 const SECTION_GAP = 18;
-const DIAGRAM_HEIGHTS = { min: 380, max: 560 };
+const DIAGRAM_HEIGHTS = { min: 340, max: 560 };
 // Enlarges the labels, which are sized for a phone.
 const DIAGRAM_SCALE = 1.2;
 const COLUMN_KEYS = [
