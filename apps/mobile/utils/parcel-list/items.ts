@@ -63,7 +63,7 @@ export function buildListItems(
   let group: DateGroup | null = null;
   for (const entry of entries) {
     const timestamp = getEntryTimestamp(entry);
-    if (group === null || Date.parse(timestamp) < group.start.getTime()) {
+    if (group === null || toDominicanDate(timestamp) < group.start) {
       group = findDateGroup(timestamp, todayDate, locale);
       items.push({ type: 'header', key: `header:${group.title}`, title: group.title });
     }
