@@ -1,12 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/ui';
+import { type IconName, Notice } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import type { Snapshot, SnapshotChange } from '@/types/snapshot';
-import { formatArea, formatDate } from '@/utils/format';
-import { hasAreaMismatch } from '@/utils/parcel';
+import { formatDate } from '@/utils/format';
+import { listWarnings, type Warning } from '@/utils/parcel';
 
-import { OtherMatchesNotice } from './OtherMatchesNotice';
+import { OtherMatchRow } from './OtherMatchRow';
+
+const WARNING_ICONS: Record<Warning['kind'], IconName> = {
+  annulled: 'block',
+  gone: 'error-outline',
+  overlap: 'layers',
+  areaMismatch: 'square-foot',
+  historical: 'history-edu',
+};
 
 interface ParcelNoticesProps {
   snapshot: Snapshot;
@@ -31,20 +39,19 @@ export function ParcelNotices({
 
   return (
     <>
-      {parcel.status === 'annulled' && (
-        <Notice
-          tone="danger"
-          icon="block"
-          title={t('parcel.notices.annulledTitle')}
-          message={t('parcel.notices.annulled')}
-        />
-      )}
-      {isGone && (
-        <Notice
-          tone="danger"
-          title={t('parcel.notices.goneTitle')}
-          message={t('parcel.notices.gone')}
-        />
+      {listWarnings({ parcel, isGone, otherMatchCount: otherMatches.length }, t).map(
+        ({ kind, ...warning }) => (
+          <Notice key={kind} icon={WARNING_ICONS[kind]} {...warning}>
+            {kind === 'overlap' &&
+              otherMatches.map((match) => (
+                <OtherMatchRow
+                  key={match.id}
+                  match={match}
+                  onPress={() => onOpenParcel(match.id)}
+                />
+              ))}
+          </Notice>
+        ),
       )}
       {changeTexts.length > 0 && (
         <Notice
@@ -62,25 +69,6 @@ export function ParcelNotices({
             date: formatDate(parcel.fetchedAt, language),
           })}
           message={t('parcel.notices.savedCopy')}
-        />
-      )}
-      {otherMatches.length > 0 && (
-        <OtherMatchesNotice matches={otherMatches} onOpenParcel={onOpenParcel} />
-      )}
-      {parcel.status === 'historical' && (
-        <Notice
-          tone="warning"
-          icon="history-edu"
-          title={t('parcel.notices.historicalTitle')}
-          message={t('parcel.notices.historical')}
-        />
-      )}
-      {hasAreaMismatch(parcel) && (
-        <Notice
-          tone="warning"
-          icon="square-foot"
-          title={t('parcel.notices.areaMismatchTitle')}
-          message={t('parcel.notices.areaMismatch', { area: formatArea(parcel.computedAreaM2) })}
         />
       )}
     </>

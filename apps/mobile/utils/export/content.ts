@@ -1,5 +1,4 @@
 import type { Locale } from '@/i18n/types';
-import type { Tone } from '@/theme/colors';
 import type { Parcel, Risk, Surroundings, ZoneShape } from '@/types/api';
 import type { Snapshot } from '@/types/snapshot';
 import { formatArea, formatDate, formatTareas } from '@/utils/format';
@@ -8,20 +7,18 @@ import {
   getDisplayArea,
   getParcelTitle,
   getRiskSummary,
-  hasAreaMismatch,
   listRegistryFields,
   listRiskRows,
+  listWarnings,
+  type Warning,
+  type WarningSubject,
   ZONE_TYPES,
 } from '@/utils/parcel';
 
 /** Everything that an export says about one parcel. */
-export interface ExportSubject {
-  parcel: Parcel;
+export interface ExportSubject extends WarningSubject {
   risk: Risk | null;
   surroundings: Surroundings | null;
-  /** The last refresh no longer found the parcel in the Registry. */
-  isGone: boolean;
-  otherMatchCount: number;
 }
 
 export function createExportSubject(
@@ -31,38 +28,12 @@ export function createExportSubject(
   return { parcel, risk, surroundings, isGone, otherMatchCount: otherMatches.length };
 }
 
-export interface Warning {
-  tone: Tone;
-  title: string;
-  message: string;
-}
-
-/** Lists what a buyer must know before the figures, the most serious first. */
-export function listWarnings(subject: ExportSubject, { t }: Locale): Warning[] {
-  const { parcel, isGone, otherMatchCount } = subject;
-  const warnings: Warning[] = [];
-  const addWarning = (tone: Tone, title: string, message: string): void => {
-    warnings.push({ tone, title, message });
-  };
-
-  if (parcel.status === 'annulled') {
-    addWarning('danger', t('parcel.notices.annulledTitle'), t('parcel.notices.annulled'));
-  }
-  if (isGone) {
-    addWarning('danger', t('parcel.notices.goneTitle'), t('parcel.notices.gone'));
-  }
-  if (otherMatchCount > 0) {
-    const title = t('parcel.notices.overlapTitle', { count: otherMatchCount });
-    addWarning('warning', title, t('parcel.notices.overlap'));
-  }
-  if (hasAreaMismatch(parcel)) {
-    const message = t('parcel.notices.areaMismatch', { area: formatArea(parcel.computedAreaM2) });
-    addWarning('warning', `${t('parcel.notices.areaMismatchTitle')}.`, message);
-  }
-  if (parcel.status === 'historical') {
-    addWarning('info', t('parcel.notices.historicalTitle'), t('parcel.notices.historical'));
-  }
-  return warnings;
+/** Lists the parcel's warnings, each title ending in a period so that its message can follow. */
+export function listExportWarnings(subject: ExportSubject, { t }: Locale): Warning[] {
+  return listWarnings(subject, t).map((warning) => ({
+    ...warning,
+    title: warning.title.replace(/\.?$/, '.'),
+  }));
 }
 
 /** Returns the status that goes next to the parcel's name when it is no longer valid. */
@@ -72,7 +43,7 @@ export function getInvalidStatus({ parcel, isGone }: ExportSubject, { t }: Local
 }
 
 export function describeWarnings(subject: ExportSubject, locale: Locale): string[] {
-  return listWarnings(subject, locale).map(({ title, message }) => `${title} ${message}`);
+  return listExportWarnings(subject, locale).map(({ title, message }) => `${title} ${message}`);
 }
 
 export function describeArea(parcel: Parcel, { t }: Locale): string {

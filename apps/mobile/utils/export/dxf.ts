@@ -23,7 +23,7 @@ import {
   getSubjectTitle,
   getZoneTitle,
   listSurroundingsGaps,
-  listWarnings,
+  listExportWarnings,
   type ExportSubject,
 } from './content';
 import { DxfDrawing, type DxfLayerName } from './dxf-drawing';
@@ -172,7 +172,7 @@ export function buildCollectionDxf(subjects: ExportSubject[], locale: Locale): s
   const drawing = new DxfDrawing(bounds);
   for (const subject of subjects) {
     const captionLines = [
-      ...listWarnings(subject, locale).map(({ title }) => title),
+      ...listExportWarnings(subject, locale).map(({ title }) => title),
       describeArea(subject.parcel, locale),
       ...describeRiskRows(subject.risk, locale),
       describeQueryTime(subject.parcel, locale),

@@ -2,3 +2,4 @@ export * from './identity';
 export * from './measurements';
 export * from './registry-fields';
 export * from './risk';
+export * from './warnings';

@@ -12,7 +12,7 @@ import {
 import {
   getInvalidStatus,
   listSurroundingsGaps,
-  listWarnings,
+  listExportWarnings,
   type ExportSubject,
   type Warning,
 } from '../content';
@@ -157,7 +157,7 @@ export function buildOverviewPages(subject: ExportSubject, locale: Locale): stri
   ];
   const aboveMap = [
     createIdentity(subject, locale),
-    ...listWarnings(subject, locale).map(createWarning),
+    ...listExportWarnings(subject, locale).map(createWarning),
   ];
   const gaps = listSurroundingsGaps(subject.surroundings, locale).join(' ');
   const belowMap = [
