@@ -38,7 +38,8 @@ function RootStack(): ReactElement {
         <Stack.Screen name="language" />
         <Stack.Screen name="parcel/[id]/export" />
         <Stack.Screen name="parcel/[id]/index" />
-        <Stack.Screen name="parcel/[id]/map" />
+        {/* A full-screen back swipe would compete with panning the map. */}
+        <Stack.Screen name="parcel/[id]/map" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="places" />
         <Stack.Screen name="plans" />
         <Stack.Screen name="sources" />

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
-import { listWarnings, type ExportSubject } from '@/utils/export';
+import { listExportWarnings, type ExportSubject } from '@/utils/export';
 
 /** Says, before the user sends a file, that the parcel is invalid or the drawing incomplete. */
 export function ExportNotices({ subject }: { subject: ExportSubject }): ReactElement {
   const locale = useLocale();
-  const dangers = listWarnings(subject, locale).filter(({ tone }) => tone === 'danger');
+  const dangers = listExportWarnings(subject, locale).filter(({ tone }) => tone === 'danger');
   return (
     <>
       {dangers.map((warning) => (

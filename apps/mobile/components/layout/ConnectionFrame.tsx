@@ -6,8 +6,10 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Icon, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useConnectionStore } from '@/stores/connection.store';
 import { useSessionStore } from '@/stores/session.store';
+import { useSheetStore } from '@/stores/sheet.store';
 import { motion, spacing, tones } from '@/theme';
 
 /** Shows the offline or expired-session banner above `children`, in place of their top inset. */
@@ -17,17 +19,25 @@ export function ConnectionFrame({ children }: { children: ReactNode }): ReactEle
   const insets = useSafeAreaInsets();
   const status = useSessionStore((state) => state.status);
   const isOffline = useConnectionStore((state) => state.isOffline);
+  const isBehindSheet = useSheetStore((state) => state.openCount > 0);
   const isOnSignIn = useSegments()[0] === 'sign-in';
 
   const isExpired = status === 'expired';
   const isVisible = !isOnSignIn && (isExpired || (isOffline && status === 'signedIn'));
+  const message = t(isExpired ? 'common.expiredBanner' : 'common.offlineBanner');
+  useAnnouncement(isVisible ? message : null);
   const childInsets = useMemo(
     () => (isVisible ? { ...insets, top: 0 } : insets),
     [insets, isVisible],
   );
 
   return (
-    <View style={styles.frame}>
+    <View
+      accessibilityElementsHidden={isBehindSheet}
+      importantForAccessibility={isBehindSheet ? 'no-hide-descendants' : 'auto'}
+      collapsable={false}
+      style={styles.frame}
+    >
       {isVisible && (
         <Animated.View
           role="status"
@@ -41,7 +51,7 @@ export function ConnectionFrame({ children }: { children: ReactNode }): ReactEle
             color={tones.warning.text}
           />
           <Text variant="captionBold" color={tones.warning.text} style={styles.message}>
-            {t(isExpired ? 'common.expiredBanner' : 'common.offlineBanner')}
+            {message}
           </Text>
           {isExpired && (
             <Button

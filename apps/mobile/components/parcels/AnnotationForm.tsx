@@ -78,5 +78,6 @@ export function AnnotationForm({
 }
 
 const styles = StyleSheet.create({
-  note: { minHeight: 96, maxHeight: 160 },
+  // A taller field would push the button under the keyboard on a small phone.
+  note: { height: 96 },
 });

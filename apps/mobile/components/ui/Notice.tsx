@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radii, spacing, type Tone, tones } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -27,6 +28,7 @@ export function Notice({
 }: NoticeProps): ReactElement {
   const { fill, border, text } = tones[tone];
   const separator = title && /[.:]$/.test(title) ? ' ' : '\n';
+  useAnnouncement(tone === 'danger' ? [title, message].join(' ') : null);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

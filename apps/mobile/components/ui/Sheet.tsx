@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -7,6 +7,8 @@ import Animated, { FadeIn, FadeOut, SlideInDown } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBack } from '@/hooks/useAndroidBack';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { registerOpenSheet } from '@/stores/sheet.store';
 import { applyOpacity, colors, motion, radii, spacing } from '@/theme';
 
 import { IconButton } from './IconButton';
@@ -29,6 +31,8 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   useAndroidBack(onClose, isOpen);
+  useAnnouncement(isOpen ? title : null);
+  useEffect(() => (isOpen ? registerOpenSheet() : undefined), [isOpen]);
   if (!isOpen) return null;
 
   return (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -60,7 +61,17 @@ const TOAST_CONFIG: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottom + BOTTOM_OFFSET} />;
+  // The library's own keyboard avoidance works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const bottomOffset = Math.max(bottom, keyboardHeight) + BOTTOM_OFFSET;
+  return (
+    <Toast
+      config={TOAST_CONFIG}
+      position="bottom"
+      avoidKeyboard={false}
+      bottomOffset={bottomOffset}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

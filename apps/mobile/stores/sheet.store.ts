@@ -1,0 +1,10 @@
+import { create } from 'zustand';
+
+/** While a sheet is open, the screen behind it is hidden from screen readers. */
+export const useSheetStore = create<{ openCount: number }>(() => ({ openCount: 0 }));
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet(): () => void {
+  useSheetStore.setState(({ openCount }) => ({ openCount: openCount + 1 }));
+  return () => useSheetStore.setState(({ openCount }) => ({ openCount: openCount - 1 }));
+}
