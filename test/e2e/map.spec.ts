@@ -97,6 +97,19 @@ test.describe('on the Map', () => {
     expect(lookups).toEqual([]);
   });
 
+  test('a drag moves the map and runs no lookup', async ({ page }) => {
+    const lookups = recordLookups(page);
+    const { x, y } = await moveMap(page, SAMPLES.protected);
+    const { lon } = await getMapCamera(page);
+    await page.mouse.move(x, y);
+    await page.mouse.down();
+    await page.mouse.move(x - 100, y, { steps: 5 });
+    await page.mouse.up();
+
+    await expect.poll(async () => (await getMapCamera(page)).lon).toBeGreaterThan(lon);
+    expect(lookups).toEqual([]);
+  });
+
   test('a tap on an outline runs exactly one lookup', async ({ page }) => {
     const lookups = recordLookups(page);
     await moveMap(page, SAMPLES.noZones);
@@ -197,6 +210,16 @@ test.describe('on the Map', () => {
 
     await expect(page).toHaveURL(DETAIL_URL);
     expect(lookups).toEqual([]);
+  });
+
+  test('a saved parcel opens from its marker', async ({ page }) => {
+    await tapMap(page, SAMPLES.protected);
+    await getButton(page, 'Save').click();
+    await getButton(page, 'Back').click();
+    await moveMap(page, SAMPLES.protected, 9);
+    await getButton(page, `Saved parcel: ${SAMPLES.protected.designation}`).click();
+
+    await expect(page).toHaveURL(DETAIL_URL);
   });
 
   test('a lookup works while outlines fail', async ({ page }) => {

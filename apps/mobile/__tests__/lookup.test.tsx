@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Dimensions } from 'react-native';
 
 import { lookUp } from '@/hooks/useParcelLookup';
 import { playHaptic } from '@/services/haptics.service';
@@ -129,6 +130,15 @@ describe('a tap that may be off target', () => {
     await pressButton('Look up here');
 
     expect(listLookupRequests()).toMatchObject([PARCEL_POINT]);
+  });
+
+  it('takes the zoom from the width of the map, not of the window', async () => {
+    await openMapAtParcelZoom();
+    const layout = { width: Dimensions.get('window').width / 4 };
+    fireEvent(screen.getByTestId('main-map'), 'layout', { nativeEvent: { layout } });
+    await tapMap();
+
+    expect(screen.getByText('Is this the parcel?')).toBeOnTheScreen();
   });
 
   it('asks first while the camera is moving', async () => {

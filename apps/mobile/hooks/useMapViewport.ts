@@ -1,5 +1,5 @@
-import { useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useMemo, useRef, useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 
 import { useMapStore } from '@/stores/map.store';
 import { spacing } from '@/theme';
@@ -13,31 +13,45 @@ interface ViewportTracker {
   viewport: MapViewport | null;
   /** Returns the zoom, or null while the camera is moving. */
   getRestingZoom: () => number | null;
+  handleLayout: (event: LayoutChangeEvent) => void;
   handleMoveStart: () => void;
   handleMoveEnd: (paddedBounds: GeoBounds) => void;
 }
 
-/** Tracks the camera of a map that is as wide as the window. It starts on the whole country. */
+/** Tracks the map's camera, which starts on the whole country. */
 export function useMapViewport(padding: MapPadding): ViewportTracker {
-  const { width, height } = useWindowDimensions();
-  const [countryCamera] = useState(() =>
-    fitCamera(COUNTRY_BOUNDS, { width: width - 2 * spacing.md, height: height / 2 }),
+  const { width: windowWidth } = useWindowDimensions();
+  const [measuredWidth, setMeasuredWidth] = useState<number | null>(null);
+  const width = measuredWidth ?? windowWidth;
+  // The country is wider than it is tall, so the width decides the fit.
+  const countryCamera = useMemo(
+    () => fitCamera(COUNTRY_BOUNDS, { width: width - 2 * spacing.md, height: width }),
+    [width],
   );
   const requestedCamera = useMapStore((state) => state.camera);
-  const [viewport, setViewport] = useState<MapViewport | null>(null);
-  const restingZoomRef = useRef<number | null>(null);
+
+  const [rest, setRest] = useState<{ paddedBounds: GeoBounds; padding: MapPadding } | null>(null);
+  const viewport = useMemo(
+    () => rest && computeViewport(rest.paddedBounds, width, rest.padding),
+    [rest, width],
+  );
+  // A tap can arrive before the render that follows a move.
+  const restingBoundsRef = useRef<GeoBounds | null>(null);
 
   return {
     camera: requestedCamera ?? countryCamera,
     viewport,
-    getRestingZoom: () => restingZoomRef.current,
+    getRestingZoom: () =>
+      restingBoundsRef.current && computeViewport(restingBoundsRef.current, width, padding).zoom,
+    handleLayout: ({ nativeEvent: { layout } }) => {
+      if (layout.width > 0) setMeasuredWidth(layout.width);
+    },
     handleMoveStart: () => {
-      restingZoomRef.current = null;
+      restingBoundsRef.current = null;
     },
     handleMoveEnd: (paddedBounds) => {
-      const nextViewport = computeViewport(paddedBounds, width, padding);
-      restingZoomRef.current = nextViewport.zoom;
-      setViewport(nextViewport);
+      restingBoundsRef.current = paddedBounds;
+      setRest({ paddedBounds, padding });
     },
   };
 }

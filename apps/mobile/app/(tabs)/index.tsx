@@ -43,7 +43,7 @@ export default function MapScreen(): ReactElement {
     left: spacing.sm,
   };
 
-  const { camera, viewport, getRestingZoom, handleMoveStart, handleMoveEnd } =
+  const { camera, viewport, getRestingZoom, handleLayout, handleMoveStart, handleMoveEnd } =
     useMapViewport(padding);
   const outlines = useOutlineLayer(viewport);
   const zones = useZoneLayer(viewport);
@@ -56,7 +56,7 @@ export default function MapScreen(): ReactElement {
   });
 
   return (
-    <View testID="main-map" style={styles.screen}>
+    <View testID="main-map" style={styles.screen} onLayout={handleLayout}>
       <MapView
         baseMap={baseMap}
         camera={camera}
