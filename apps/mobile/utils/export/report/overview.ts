@@ -7,6 +7,7 @@ import {
   getParcelTitle,
   listRegistryFields,
   type RegistryField,
+  type Warning,
 } from '@/utils/parcel';
 
 import {
@@ -14,7 +15,6 @@ import {
   listSurroundingsGaps,
   listExportWarnings,
   type ExportSubject,
-  type Warning,
 } from '../content';
 import { buildCloseUpSvg } from '../maps';
 import { escapeMarkup } from '../text';
