@@ -67,7 +67,7 @@ export interface MapViewProps {
   isInteractive: boolean;
   /** Called once per tap, also over a polygon, with the point under the finger. */
   onPress?: (point: LatLon) => void;
-  /** Called instead of `onPress` when the provider reports a label's point, not the finger's. */
+  /** Called instead of `onPress` when the provider reports a label's or a marker's point. */
   onLabelPress?: (point: LatLon) => void;
   onMoveStart?: () => void;
   /** Called with the bounds of the padded area when the camera comes to rest. */

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton, type IconName, IconTile, Text } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLocale } from '@/hooks/useLocale';
 import { colors, spacing, type Tone } from '@/theme';
 
@@ -18,6 +19,7 @@ interface SheetHeaderProps {
 
 export function SheetHeader({ title, subject, tile, onClose }: SheetHeaderProps): ReactElement {
   const { t } = useLocale();
+  useAnnouncement(title);
   const { width, fontScale } = useWindowDimensions();
   const hasTileSpace = width / fontScale >= MIN_WIDTH_WITH_TILE;
   return (

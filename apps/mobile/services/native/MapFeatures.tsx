@@ -10,6 +10,11 @@ const MARKER_RASTERIZATION_MS = 500;
 
 type Features = Pick<MapViewProps, 'polygons' | 'markers'>;
 
+interface InertMarkerProps {
+  /** Android gives a tap to any marker, also to one without `onPress`; iOS lets it through. */
+  onInertMarkerPress?: (point: LatLon) => void;
+}
+
 export function toLatLng({ lat, lon }: LatLon): LatLng {
   return { latitude: lat, longitude: lon };
 }
@@ -25,7 +30,10 @@ const NativePolygon = memo(
   (previous, next) => previous.polygon.key === next.polygon.key,
 );
 
-function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
+function NativeMarker({
+  marker,
+  onInertMarkerPress,
+}: InertMarkerProps & { marker: MapMarker }): ReactElement {
   // Google Maps rasterizes a tracked view on every frame, so tracking ends once the icon is drawn.
   const [isTracking, setIsTracking] = useState(true);
   useEffect(() => {
@@ -40,7 +48,7 @@ function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
       zIndex={marker.zIndex}
       tracksViewChanges={isTracking}
       tappable={marker.onPress !== undefined}
-      onPress={marker.onPress}
+      onPress={marker.onPress ?? (() => onInertMarkerPress?.(marker.point))}
       accessibilityLabel={marker.label}
     >
       <View collapsable={false} style={marker.size}>
@@ -60,7 +68,10 @@ function orderFeatures(previous: MountOrder, { polygons, markers }: Features): M
  * another is inserted before it, which leaves stale shapes on the map; so children are only
  * removed or appended. React Native mounts siblings in z-index order.
  */
-export function NativeFeatures(features: Features): ReactElement[] {
+export function NativeFeatures({
+  onInertMarkerPress,
+  ...features
+}: Features & InertMarkerProps): ReactElement[] {
   const [mounted, setMounted] = useState(() => ({
     ...features,
     order: orderFeatures(new Map(), features),
@@ -76,7 +87,11 @@ export function NativeFeatures(features: Features): ReactElement[] {
       'rings' in feature ? (
         <NativePolygon key={getMountId(feature)} polygon={feature} />
       ) : (
-        <NativeMarker key={getMountId(feature)} marker={feature} />
+        <NativeMarker
+          key={getMountId(feature)}
+          marker={feature}
+          onInertMarkerPress={onInertMarkerPress}
+        />
       ),
     );
 }

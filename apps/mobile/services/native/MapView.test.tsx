@@ -1,4 +1,6 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useIsFocused } from 'expo-router';
+import { Platform } from 'react-native';
 
 import { buildPinMarker } from '@/components/map/markers';
 import type { MapViewProps } from '@/types/map';
@@ -9,6 +11,7 @@ import { NativeMapView } from './MapView';
 
 const mockCommands = { setCamera: jest.fn(), animateCamera: jest.fn() };
 
+jest.mock('expo-router', () => ({ useIsFocused: jest.fn() }));
 jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   const { View } = jest.requireActual('react-native');
@@ -58,6 +61,7 @@ function renderReadyMap() {
 beforeEach(() => {
   jest.useFakeTimers();
   jest.clearAllMocks();
+  jest.mocked(useIsFocused).mockReturnValue(true);
 });
 
 describe('presses', () => {
@@ -79,6 +83,12 @@ describe('presses', () => {
     fireEvent(getMap(), 'poiClick', { nativeEvent: { coordinate: COORDINATE } });
     expect(onLabelPress).toHaveBeenCalledWith(POINT);
     expect(onPress).not.toHaveBeenCalled();
+  });
+
+  it('reports a tap that the pin takes as a label press', () => {
+    const { onLabelPress } = renderMap({ markers: [buildPinMarker(POINT)] });
+    screen.getByTestId('marker').props.onPress();
+    expect(onLabelPress).toHaveBeenCalledWith(POINT);
   });
 
   it('lets taps through a polygon', () => {
@@ -130,6 +140,38 @@ describe('camera', () => {
     const region = { ...COORDINATE, latitudeDelta: 1, longitudeDelta: 2 };
     fireEvent(getMap(), 'regionChangeComplete', region);
     expect(onMoveEnd).toHaveBeenCalledWith({ west: -71, south: 18, east: -69, north: 19 });
+  });
+});
+
+describe('a return from another screen', () => {
+  function leaveAndReturn(update, changes = {}) {
+    jest.mocked(useIsFocused).mockReturnValue(false);
+    update(changes);
+    jest.mocked(useIsFocused).mockReturnValue(true);
+    update(changes);
+  }
+
+  function panToZoom18() {
+    const region = { ...COORDINATE, latitudeDelta: 0.001, longitudeDelta: 360 / 2 ** 18 };
+    fireEvent(getMap(), 'layout', { nativeEvent: { layout: { width: 256 } } });
+    fireEvent(getMap(), 'regionChangeStart', region, { isGesture: true });
+    fireEvent(getMap(), 'regionChangeComplete', region);
+  }
+
+  it('recreates the map on Android only, where the user left it', () => {
+    const { update } = renderReadyMap();
+    panToZoom18();
+    leaveAndReturn(update);
+    expect(getMap().props.initialCamera.zoom).toBe(Platform.OS === 'android' ? 18 : 7);
+  });
+
+  it('shows a camera that was requested meanwhile', () => {
+    const { update } = renderReadyMap();
+    panToZoom18();
+    leaveAndReturn(update, { camera: { center: POINT, zoom: 14 } });
+    fireEvent(getMap(), 'mapReady');
+    const command = Platform.OS === 'android' ? mockCommands.setCamera : mockCommands.animateCamera;
+    expect(command.mock.lastCall[0]).toMatchObject({ zoom: 14 });
   });
 });
 

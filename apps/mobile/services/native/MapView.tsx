@@ -1,5 +1,6 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import GoogleMapView, {
   PROVIDER_GOOGLE,
   type Camera,
@@ -10,7 +11,7 @@ import GoogleMapView, {
 
 import type { GeoBounds, LatLon } from '@/types/api';
 import type { MapCamera, MapViewProps } from '@/types/map';
-import { MAX_ZOOM, MIN_ZOOM } from '@/utils/map/camera';
+import { computeViewport, MAX_ZOOM, MIN_ZOOM } from '@/utils/map/camera';
 
 import { NativeFeatures, toLatLng } from './MapFeatures';
 
@@ -33,7 +34,18 @@ function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }: Region
   };
 }
 
-export function NativeMapView({
+/** Where gestures have left the map since the caller's last camera. */
+interface CameraOverride {
+  requested: MapCamera;
+  resting: MapCamera;
+}
+
+interface MapInstanceProps extends MapViewProps {
+  /** Called with the camera at rest, while a gesture has overridden `camera`. */
+  onCameraOverride: (restingCamera: MapCamera) => void;
+}
+
+function MapInstance({
   baseMap,
   camera,
   padding,
@@ -44,19 +56,19 @@ export function NativeMapView({
   onLabelPress,
   onMoveStart,
   onMoveEnd,
-}: MapViewProps): ReactElement {
+  onCameraOverride,
+}: MapInstanceProps): ReactElement {
   const mapRef = useRef<GoogleMapView>(null);
   const [initialCamera] = useState(() => toGoogleCamera(camera));
-  // Android reports ready again each time the view is reattached, as after a tab switch.
-  const [readyCount, setReadyCount] = useState(0);
+  const [isReady, setIsReady] = useState(false);
+  const widthRef = useRef(0);
   const appliedCameraRef = useRef<MapCamera | null>(null);
   const overriddenCameraRef = useRef<MapCamera | null>(null);
-  const isReady = readyCount > 0;
 
   // The map drops commands until it is ready, and on Android a padding change cancels a running
   // animation. So the command repeats after both, unless a gesture has overridden it.
   useEffect(() => {
-    if (readyCount === 0 || overriddenCameraRef.current === camera) {
+    if (!isReady || overriddenCameraRef.current === camera) {
       return;
     }
     if (appliedCameraRef.current === null) {
@@ -65,13 +77,21 @@ export function NativeMapView({
       mapRef.current?.animateCamera(toGoogleCamera(camera), { duration: CAMERA_ANIMATION_MS });
     }
     appliedCameraRef.current = camera;
-  }, [camera, readyCount, padding.top, padding.right, padding.bottom, padding.left]);
+  }, [camera, isReady, padding.top, padding.right, padding.bottom, padding.left]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     // A marker's press bubbles up to the map, with the marker's coordinate.
     if (nativeEvent.action !== 'marker-press') {
       onPress?.(toLatLon(nativeEvent.coordinate));
     }
+  }
+
+  function handleMoveEnd(region: Region): void {
+    const bounds = toBounds(region);
+    if (overriddenCameraRef.current === camera) {
+      onCameraOverride(computeViewport(bounds, widthRef.current, padding));
+    }
+    onMoveEnd?.(bounds);
   }
 
   return (
@@ -101,17 +121,47 @@ export function NativeMapView({
       poiClickEnabled={false}
       onPoiClick={({ nativeEvent }) => onLabelPress?.(toLatLon(nativeEvent.coordinate))}
       onPress={handlePress}
-      onMapReady={() => setReadyCount((count) => count + 1)}
+      onMapReady={() => setIsReady(true)}
+      onLayout={({ nativeEvent }) => {
+        widthRef.current = nativeEvent.layout.width;
+      }}
       onRegionChangeStart={(_region, { isGesture }) => {
         if (isGesture) {
           overriddenCameraRef.current = camera;
         }
         onMoveStart?.();
       }}
-      onRegionChangeComplete={(region) => onMoveEnd?.(toBounds(region))}
+      onRegionChangeComplete={handleMoveEnd}
     >
-      <NativeFeatures polygons={polygons} markers={markers} />
+      <NativeFeatures polygons={polygons} markers={markers} onInertMarkerPress={onLabelPress} />
     </GoogleMapView>
+  );
+}
+
+/**
+ * Android detaches a hidden screen, and react-native-maps 1.27 then ignores the removal of a child
+ * and draws it again on return. So there the map is recreated, where the user left it.
+ */
+export function NativeMapView(props: MapViewProps): ReactElement {
+  const isFocused = useIsFocused();
+  const [override, setOverride] = useState<CameraOverride | null>(null);
+  const [instance, setInstance] = useState({ key: 0, isFocused, override });
+  if (instance.isFocused !== isFocused) {
+    const isStale = isFocused && Platform.OS === 'android';
+    setInstance(
+      isStale ? { key: instance.key + 1, isFocused, override } : { ...instance, isFocused },
+    );
+  }
+
+  return (
+    <MapInstance
+      {...props}
+      key={instance.key}
+      camera={
+        instance.override?.requested === props.camera ? instance.override.resting : props.camera
+      }
+      onCameraOverride={(resting) => setOverride({ requested: props.camera, resting })}
+    />
   );
 }
 
