@@ -1,4 +1,4 @@
-import type { LatLon } from '@/types/api';
+import type { GeoBounds, LatLon } from '@/types/api';
 
 /** Dominican spellings of the GeoNames division names that differ from them. */
 export const DIVISION_NAMES: Record<string, string> = {
@@ -38,4 +38,12 @@ export const ESTIMATED_SEATS: Record<string, LatLon> = {
   'Santo Domingo Norte': { lat: 18.55, lon: -69.9 },
   'Villa Hermosa': { lat: 18.44, lon: -69.01 },
   'Villa Los Almácigos': { lat: 19.41, lon: -71.44 },
+};
+
+/**
+ * Inhabited islets that the coastline data omits for their size. The bounds are model-estimated and
+ * unverified; they only decide that a point there is sent to the Registry.
+ */
+export const ESTIMATED_ISLETS: Record<string, GeoBounds> = {
+  'Cayo Levantado': { west: -69.279, south: 19.165, east: -69.271, north: 19.168 },
 };

@@ -11,6 +11,7 @@ describe('isNearLand', () => {
   it.each([
     ['Santiago', 19.4517, -70.697],
     ['Saona Island', 18.155, -68.7],
+    ['Cayo Levantado', 19.166, -69.274],
     ['the water off the Malecón', 18.4595, -69.895],
   ])('includes %s', (_name, lat, lon) => {
     expect(isNearLand({ lat, lon })).toBe(true);
