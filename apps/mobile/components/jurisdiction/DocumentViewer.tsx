@@ -24,9 +24,11 @@ function DocumentPages({ uri, onError }: { uri: string; onError: () => void }): 
         onPageChange={(pageNumber, pageCount) => setPosition({ pageNumber, pageCount })}
         onError={onError}
       />
-      <Text variant="label" align="center" aria-live="polite">
-        {position ? t('jurisdiction.viewer.page', position) : t('common.loading')}
-      </Text>
+      <View aria-live="polite">
+        <Text variant="label" align="center">
+          {position ? t('jurisdiction.viewer.page', position) : t('common.loading')}
+        </Text>
+      </View>
     </View>
   );
 }
@@ -73,11 +75,9 @@ export function DocumentViewer({ document }: { document: JurisdictionDocument })
         </Text>
       )}
       {file.status === 'loading' && (
-        <View style={styles.loading}>
+        <View aria-live="polite" style={styles.loading}>
           <ActivityIndicator aria-hidden size="large" color={colors.primary} />
-          <Text color={colors.textSecondary} aria-live="polite">
-            {t('jurisdiction.viewer.loading')}
-          </Text>
+          <Text color={colors.textSecondary}>{t('jurisdiction.viewer.loading')}</Text>
         </View>
       )}
       {file.status === 'failed' && <PortalErrorState errorCode={file.errorCode} onRetry={retry} />}
