@@ -157,11 +157,11 @@ test.describe('when connected', () => {
     expect(await listStorageKeysWithPassword(page)).toEqual([]);
   });
 
-  test('the same user has to connect again after a sign-out', async ({ app, user, page }) => {
+  test('the same user has to connect again after a sign-out', async ({ app, user, page, t }) => {
     await page.goto('/account');
     await page.getByRole('button', { name: 'Sign out' }).click();
     await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-    await app.signIn(user.email);
+    await app.signIn(user.email, t);
     await expect(page.getByRole('tab', { name: 'Account' })).toBeVisible();
     await page.goto('/jurisdiction');
     await expect(page.getByText('Connect your Jurisdiction account')).toBeVisible();

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { API_URL, BLANK_PATH } from './environment';
-import type { Inbox } from './inbox';
+import { Inbox } from './inbox';
 import type { TestUser } from './user';
 
 const SESSION_STORAGE_KEY = 'secure:session';
@@ -11,21 +11,17 @@ const SESSION_STORAGE_KEY = 'secure:session';
 export class AppDriver {
   private isApiReachable = true;
 
-  constructor(
-    private readonly page: Page,
-    private readonly inbox: Inbox,
-    private readonly t: TFunction,
-  ) {}
+  constructor(private readonly page: Page) {}
 
   /** Completes the sign-in screen, which must be open. */
-  async signIn(email: string): Promise<void> {
-    const { page, inbox, t } = this;
+  async signIn(email: string, t: TFunction): Promise<void> {
+    const { page } = this;
     await page.getByLabel(t('auth.emailLabel')).fill(email);
     await page.getByRole('button', { name: t('auth.sendCode') }).click();
     // The field appears once the e-mail is sent, so the newest code is this request's.
     const codeField = page.getByLabel(t('auth.codeLabel'));
     await codeField.waitFor();
-    await codeField.fill(await inbox.getSignInCode(email));
+    await codeField.fill(await new Inbox(page.request).getSignInCode(email));
   }
 
   /** Opens `path` with `user`'s session already on the device. */

@@ -34,7 +34,7 @@ export const test = base.extend<TestOptions & Fixtures>({
   locale: ({ language }, provide) => provide(DEVICE_LOCALES[language]),
   t: ({ language }, provide) => provide(getLocale(language).t),
   user: async ({ request, language }, provide) => provide(await TestUser.signIn(request, language)),
-  app: ({ page, inbox, t }, provide) => provide(new AppDriver(page, inbox, t)),
+  app: ({ page }, provide) => provide(new AppDriver(page)),
   inbox: ({ request }, provide) => provide(new Inbox(request)),
   sources: [
     async ({ request }, provide) => {
