@@ -36,10 +36,12 @@ export default function MapScreen(): ReactElement {
 
   const [sheetHeight, setSheetHeight] = useState(0);
   const [hintHeight, setHintHeight] = useState(0);
+  const [layersSheetHeight, setLayersSheetHeight] = useState(0);
   const padding = {
     top: controlsTop + sizes.button,
     right: spacing.sm,
-    bottom: hasSheet(lookup) ? sheetHeight : hintHeight + spacing.md,
+    // Google's logo sits on this edge, so no sheet or card covers it.
+    bottom: Math.max(layersSheetHeight, hasSheet(lookup) ? sheetHeight : hintHeight + spacing.md),
     left: spacing.sm,
   };
 
@@ -76,6 +78,7 @@ export default function MapScreen(): ReactElement {
         outlines={outlines}
         zones={zones}
         onLocate={isDenied ? undefined : locate}
+        onLayersSheetHeightChange={setLayersSheetHeight}
       />
       {hasSheet(lookup) ? (
         <LookupSheet

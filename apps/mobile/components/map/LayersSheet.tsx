@@ -36,6 +36,7 @@ interface LayersSheetProps {
   /** Undefined until the zone layer has loaded. */
   checkedZoneTypes: ZoneType[] | undefined;
   onClose: () => void;
+  onHeightChange: (height: number) => void;
 }
 
 function LayerRow({ icon, tone, label, help, isOn, onChange }: LayerRowProps): ReactElement {
@@ -62,12 +63,22 @@ function LayerRow({ icon, tone, label, help, isOn, onChange }: LayerRowProps): R
   );
 }
 
-export function LayersSheet({ isOpen, checkedZoneTypes, onClose }: LayersSheetProps): ReactElement {
+export function LayersSheet({
+  isOpen,
+  checkedZoneTypes,
+  onClose,
+  onHeightChange,
+}: LayersSheetProps): ReactElement {
   const { t } = useLocale();
   const { baseMap, showsOutlines, showsZones, setPreferences } = useMapStore();
 
   return (
-    <Sheet isOpen={isOpen} title={t('map.layers.title')} onClose={onClose}>
+    <Sheet
+      isOpen={isOpen}
+      title={t('map.layers.title')}
+      onClose={onClose}
+      onHeightChange={onHeightChange}
+    >
       <View role="radiogroup" aria-label={t('map.layers.baseMap')} style={styles.choices}>
         {BASE_MAPS.map((option) => (
           <ChoiceCard

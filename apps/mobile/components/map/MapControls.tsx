@@ -21,6 +21,8 @@ interface MapControlsProps {
   zones: ZoneLayer;
   /** Undefined hides the locate button. */
   onLocate: (() => void) | undefined;
+  /** Called with 0 when the layers sheet closes. */
+  onLayersSheetHeightChange: (height: number) => void;
 }
 
 /** Everything that floats over the top of the map. */
@@ -30,6 +32,7 @@ export function MapControls({
   outlines,
   zones,
   onLocate,
+  onLayersSheetHeightChange,
 }: MapControlsProps): ReactElement {
   const { t } = useLocale();
   const router = useRouter();
@@ -64,7 +67,11 @@ export function MapControls({
       <LayersSheet
         isOpen={isLayersSheetOpen}
         checkedZoneTypes={zones.data?.checkedZoneTypes}
-        onClose={() => setIsLayersSheetOpen(false)}
+        onHeightChange={onLayersSheetHeightChange}
+        onClose={() => {
+          setIsLayersSheetOpen(false);
+          onLayersSheetHeightChange(0);
+        }}
       />
     </View>
   );

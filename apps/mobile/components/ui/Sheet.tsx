@@ -19,6 +19,7 @@ interface SheetProps {
   title: string;
   /** Called by the close button, the backdrop and Android's back button. */
   onClose: () => void;
+  onHeightChange?: (height: number) => void;
   /** Keep a field's text state inside `children`: a portal delivers props one render late. */
   children: ReactNode;
 }
@@ -27,7 +28,13 @@ interface SheetProps {
  * A modal panel at the bottom of the screen. It renders in a portal rather than a native modal,
  * because iOS cannot present a second modal or the share sheet while one is being dismissed.
  */
-export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactElement | null {
+export function Sheet({
+  isOpen,
+  title,
+  onClose,
+  onHeightChange,
+  children,
+}: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   useAndroidBack(onClose, isOpen);
@@ -53,7 +60,11 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
             onPress={onClose}
             style={[styles.backdrop, { minHeight: top + spacing.xl }]}
           />
-          <Animated.View entering={SlideInDown.duration(motion.enterMs)} style={styles.panel}>
+          <Animated.View
+            entering={SlideInDown.duration(motion.enterMs)}
+            onLayout={({ nativeEvent }) => onHeightChange?.(nativeEvent.layout.height)}
+            style={styles.panel}
+          >
             <View style={styles.header}>
               <Text role="heading" variant="heading" style={styles.title}>
                 {title}
