@@ -7,7 +7,7 @@ from lindero.geometry.bounds import Bounds, UtmPoint
 from lindero.geometry.designation import decode_designation
 from lindero.geometry.grid import Cell, list_cells
 from lindero.geometry.ring_nesting import assemble_rings
-from lindero.geometry.shapes import build_shape, drop_degenerate_rings
+from lindero.geometry.shapes import build_shape, normalize_rings
 from lindero.geometry.subdivision import MAX_PIECE_VERTEX_COUNT, subdivide_shape
 from lindero.geometry.survey import order_vertices
 
@@ -70,7 +70,30 @@ def test_vertex_order_ignores_start_winding_and_repeats(ring, shift):
 
 @given(st.lists(st.lists(st.lists(positions, max_size=8), max_size=3), max_size=3))
 def test_any_rings_give_a_valid_shape(polygons):
-    assert build_shape(drop_degenerate_rings(polygons)).is_valid
+    assert build_shape(normalize_rings(polygons)).is_valid
+
+
+@pytest.mark.parametrize(
+    ("rings", "expected_area"),
+    [
+        ([create_square(2, 6), create_square(0, 10)], 64),
+        ([create_square(0, 10), create_square(0, 10)], 100),
+        ([create_square(0, 10), create_square(20, 5)], 125),
+    ],
+    ids=["hole first", "repeated exterior", "second exterior"],
+)
+def test_rings_of_one_polygon_are_nested_by_containment(rings, expected_area):
+    assert build_shape(normalize_rings([rings])).area == expected_area
+
+
+def test_shifted_copy_of_a_ring_does_not_become_a_hole():
+    rings = [create_square(0, 1000), create_square(1, 1000), create_square(400, 100)]
+
+    assert assemble_rings(rings).area == pytest.approx(990_000, rel=0.003)
+
+
+def test_hole_of_a_narrow_buffer_zone_stays_a_hole():
+    assert assemble_rings([create_square(0, 1000), create_square(1, 998)]).area == 3996
 
 
 def test_overlapping_parts_count_once():

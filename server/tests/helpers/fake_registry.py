@@ -72,6 +72,7 @@ class FakeRegistry:
     def __init__(self):
         self.rows = []
         self.filters = []
+        self.server_limit = None
         self.open_request_count = 0
         self.peak_request_count = 0
         self._should_hold = lambda _layer, _filter: False
@@ -108,7 +109,8 @@ class FakeRegistry:
             for row in self.rows
             if row.matches(parameters["typeNames"], row_filter)
         ]
-        return httpx.Response(200, json={"features": features[: int(parameters["count"])]})
+        count = self.server_limit or int(parameters["count"])
+        return httpx.Response(200, json={"features": features[:count]})
 
 
 @pytest.fixture

@@ -50,6 +50,15 @@ async def test_annulled_match_does_not_hide_an_approved_one_elsewhere(client, re
     assert [parcel["status"] for parcel in parcels] == ["approved", "annulled"]
 
 
+async def test_annulled_match_at_the_hint_does_not_hide_an_approved_one(client, registry):
+    annulled = registry.add(create_lot(), RegistryLayer.ANNULLED)
+    registry.add(create_lot(x=800), Posicional=annulled.designation, Expediente="2")
+
+    parcels = list_parcels(await search(client, annulled.designation))
+
+    assert [parcel["status"] for parcel in parcels] == ["approved", "annulled"]
+
+
 async def test_parcels_that_share_a_designation_are_all_listed(client, registry):
     row = registry.add(create_lot())
     registry.add(create_lot(x=50, width_m=40), Posicional=row.designation, Expediente="2")

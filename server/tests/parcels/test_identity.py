@@ -99,6 +99,39 @@ async def test_distant_annulment_seen_once_applies_to_later_taps(client, registr
     assert get_parcel(await tap(client, row.geometry))["status"] == "annulled"
 
 
+async def test_redrawn_annulment_without_a_designation_annuls_the_parcel(client, registry):
+    row = registry.add(create_lot(), Posicional=None)
+    registry.add(create_lot(x=10.02), RegistryLayer.ANNULLED, Posicional=None)
+
+    [parcel] = list_parcels(await tap(client, row.geometry))
+
+    assert parcel["status"] == "annulled"
+
+
+@pytest.mark.parametrize(
+    ("shift_m", "expected_statuses"), [(3, ["annulled"]), (100, ["approved", "annulled"])]
+)
+async def test_without_a_case_number_only_an_overlap_annuls(
+    client, registry, shift_m, expected_statuses
+):
+    row = registry.add(create_lot(), Expediente=None)
+    registry.add(create_lot(x=10 + shift_m), RegistryLayer.ANNULLED, **row.attributes)
+
+    parcels = list_parcels(await search(client, row.designation))
+
+    assert [parcel["status"] for parcel in parcels] == expected_statuses
+
+
+async def test_without_a_case_number_a_distant_parcel_is_not_a_move(client, registry):
+    row = registry.add(create_lot(), Expediente=None)
+    registry.add(create_lot(x=5800), **row.attributes)
+    parcel_id = await get_id(client, row)
+
+    registry.rows.remove(row)
+
+    assert (await client.get(f"/parcels/{parcel_id}")).json()["status"] == "gone"
+
+
 async def test_withdrawn_annulment_is_not_remembered(client, registry):
     row = registry.add(create_lot(), RegistryLayer.ANNULLED)
     await tap(client, row.geometry)

@@ -161,6 +161,23 @@ async def test_concurrent_misses_share_one_fetch(client, registry):
     assert len(registry.filters) == LAYER_COUNT
 
 
+async def test_parcel_cut_by_a_silent_server_limit_is_found(client, registry):
+    registry.server_limit = 50
+    *_, last = [registry.add(create_lot(5 + 3 * index, 10, 2, 2)) for index in range(60)]
+
+    assert get_parcel(await tap(client, last.geometry))["designation"] == last.designation
+
+
+async def test_cell_with_exactly_a_round_count_is_cached_as_complete(client, registry):
+    first, *_ = [registry.add(create_lot(5 + 3 * index, 10, 2, 2)) for index in range(50)]
+    await tap(client, first.geometry)
+    registry.filters.clear()
+
+    await tap(client, first.geometry)
+
+    assert registry.filters == []
+
+
 class TestTruncation:
     @pytest.fixture
     def settings(self, settings):

@@ -40,11 +40,11 @@ async def test_short_page_with_the_limit_flag_is_not_the_last():
     assert [zone.name for zone in zones] == ["Z1", "Z2", "Z3"]
 
 
-async def test_feature_without_geometry_is_skipped():
+async def test_feature_without_geometry_has_an_empty_shape():
     page = create_page(1, 2)
     del page["features"][0]["geometry"]
 
-    assert [zone.name for zone in await download({0: page})] == ["Z2"]
+    assert [zone.shape.is_empty for zone in await download({0: page})] == [True, False]
 
 
 @pytest.mark.parametrize(

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 import pytest
 import time_machine
-from shapely import affinity
+from shapely import Polygon, affinity
 from sqlalchemy import func, select, text
 
 from dev.source_server.samples import SAMPLE_PARCELS
@@ -76,6 +76,21 @@ async def test_empty_download_keeps_the_previous_copy(database, settings, source
 
     assert await sync_zone_layers(database, settings) == 3
     assert await get_protected_area_m2(database, settings) == 250
+
+
+async def test_zone_that_loses_its_geometry_keeps_the_previous_copy(database, settings, sources):
+    await sync_zone_layers(database, settings)
+    sources.zones[0] = replace(sources.zones[0], geometry=Polygon())
+
+    assert await sync_zone_layers(database, settings) == 1
+    assert await get_protected_area_m2(database, settings) == 250
+
+
+async def test_feature_that_never_had_geometry_does_not_fail_the_layer(database, settings, sources):
+    sources.zones.append(replace(sources.zones[0], geometry=Polygon()))
+    await sync_zone_layers(database, settings)
+
+    assert await sync_zone_layers(database, settings) == 0
 
 
 async def test_refresh_killed_during_the_swap_keeps_the_previous_copy(database, settings, sources):

@@ -54,6 +54,13 @@ class Bounds(NamedTuple):
             self.max_northing + margin_m,
         )
 
+    def bisect(self) -> tuple[Self, Self]:
+        """Split the longer side."""
+        easting, northing = self.center
+        if self.width_m >= self.height_m:
+            return self._replace(max_easting=easting), self._replace(min_easting=easting)
+        return self._replace(max_northing=northing), self._replace(min_northing=northing)
+
     def contains(self, other: "Bounds") -> bool:
         return (
             self.min_easting <= other.min_easting

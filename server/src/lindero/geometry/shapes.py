@@ -26,13 +26,26 @@ def build_ring_shape(ring: RingCoordinates) -> BaseGeometry | None:
     return shape if shape.area >= MIN_RING_AREA_M2 else None
 
 
-def drop_degenerate_rings(polygons: Sequence[PolygonCoordinates]) -> list[PolygonCoordinates]:
-    """Remove holes that enclose no area, and parts whose exterior encloses none."""
-    return [
-        [rings[0], *(hole for hole in rings[1:] if build_ring_shape(hole) is not None)]
-        for rings in polygons
-        if rings and build_ring_shape(rings[0]) is not None
-    ]
+def _nest_rings(rings: PolygonCoordinates) -> list[PolygonCoordinates]:
+    ring_shapes = [(ring, shape) for ring in rings if (shape := build_ring_shape(ring)) is not None]
+    parts: list[tuple[BaseGeometry, PolygonCoordinates]] = []
+    for ring, shape in sorted(ring_shapes, key=lambda pair: -pair[1].area):
+        for exterior, part_rings in parts:
+            if exterior.intersection(shape).area > shape.area / 2:
+                if not exterior.equals(shape):
+                    part_rings.append(ring)
+                break
+        else:
+            parts.append((shape, [ring]))
+    return [part_rings for _, part_rings in parts]
+
+
+def normalize_rings(polygons: Sequence[PolygonCoordinates]) -> list[PolygonCoordinates]:
+    """Drop rings that enclose no area or repeat their exterior, and assign holes by containment.
+
+    Within a polygon, a ring that lies mostly inside a larger one is its hole, in any order.
+    """
+    return [part for rings in polygons for part in _nest_rings(rings)]
 
 
 def build_shape(polygons: Sequence[PolygonCoordinates]) -> BaseGeometry:

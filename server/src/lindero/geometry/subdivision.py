@@ -5,18 +5,10 @@ from collections.abc import Iterator
 import shapely
 from shapely.geometry.base import BaseGeometry
 
-from lindero.geometry.bounds import Bounds
 from lindero.geometry.shapes import clip_shape, get_bounds, list_polygons
 
 MAX_PIECE_VERTEX_COUNT = 128
 MIN_PIECE_SIDE_M = 1
-
-
-def _bisect_bounds(bounds: Bounds) -> tuple[Bounds, Bounds]:
-    easting, northing = bounds.center
-    if bounds.width_m >= bounds.height_m:
-        return bounds._replace(max_easting=easting), bounds._replace(min_easting=easting)
-    return bounds._replace(max_northing=northing), bounds._replace(min_northing=northing)
 
 
 def subdivide_shape(shape: BaseGeometry) -> Iterator[shapely.Polygon]:
@@ -29,5 +21,5 @@ def subdivide_shape(shape: BaseGeometry) -> Iterator[shapely.Polygon]:
         ):
             yield polygon
         else:
-            for half in _bisect_bounds(bounds):
+            for half in bounds.bisect():
                 yield from subdivide_shape(clip_shape(polygon, half))

@@ -14,6 +14,8 @@ from lindero.sources.types import ParcelStatus
 # Ratios of intersection to union: two drawings of one boundary, and a corrected boundary.
 SAME_BOUNDARY_RATIO = 0.95
 CORRECTED_BOUNDARY_RATIO = 0.5
+# More than the sliver that adjacent parcels share.
+MIN_OVERLAP_RATIO = 0.05
 
 _STATUS_RANKS = {status: rank for rank, status in enumerate(ParcelStatus)}
 
@@ -50,10 +52,28 @@ def compute_base_id(record: RegistryRecord) -> str:
     return compute_digest(record.attributes.designation, record.attributes.case_number)
 
 
+def _is_annulled_copy(annulled: RegistryRecord, record: RegistryRecord) -> bool:
+    return (
+        record.attributes.case_number == annulled.attributes.case_number
+        and record.has_boundary
+        and record.shape.intersects(annulled.shape)
+        and compute_overlap_ratio(record.shape, annulled.shape) >= SAME_BOUNDARY_RATIO
+    )
+
+
 def group_by_base_id(records: Sequence[RegistryRecord]) -> dict[str, list[RegistryRecord]]:
+    """An annulled record without a designation joins the records that it redraws.
+
+    Its own id includes its vertices, which can differ from theirs by centimeters.
+    """
+    live_records = [r for r in records if r.attributes.designation is None and not r.is_annulled]
     groups: dict[str, list[RegistryRecord]] = defaultdict(list)
     for record in records:
-        groups[compute_base_id(record)].append(record)
+        originals = []
+        if record.is_annulled and record.attributes.designation is None:
+            originals = [live for live in live_records if _is_annulled_copy(record, live)]
+        for base_id in {compute_base_id(original) for original in originals or [record]}:
+            groups[base_id].append(record)
     return groups
 
 
@@ -96,6 +116,23 @@ def _match_known_ids(
     return ids_by_index
 
 
+def _choose_new_id(
+    base_id: str, record: RegistryRecord, shapes_by_id: Mapping[str, BaseGeometry]
+) -> str:
+    """Return `base_id` for a record that matches no boundary, unless it may be another parcel.
+
+    Parcels can share a designation, so without a case number only an overlap links two records.
+    """
+    if (
+        record.attributes.case_number is None
+        and record.has_boundary
+        and base_id in shapes_by_id
+        and compute_overlap_ratio(record.shape, shapes_by_id[base_id]) < MIN_OVERLAP_RATIO
+    ):
+        return _compute_geometry_id(record)
+    return base_id
+
+
 def assign_ids(
     base_id: str, records: Sequence[RegistryRecord], known_parcels: Mapping[str, KnownParcel]
 ) -> dict[str, list[RegistryRecord]]:
@@ -103,7 +140,7 @@ def assign_ids(
 
     A boundary keeps the id that it is known by. The first new one takes `base_id` if that is
     free, and the others get an id that includes their geometry. An annulled record belongs to
-    the parcel that it overlaps, and otherwise annuls `base_id`.
+    the parcel that it overlaps, and otherwise to `base_id`. `_choose_new_id` has the exception.
     """
     known_shapes = {parcel_id: known.shape for parcel_id, known in known_parcels.items()}
     groups = _group_by_boundary([r for r in records if not r.is_annulled and r.has_boundary])
@@ -112,15 +149,19 @@ def assign_ids(
     records_by_id: dict[str, list[RegistryRecord]] = {}
     for index, group in enumerate(groups):
         if index not in ids_by_index:
-            is_base_id_free = base_id not in ids_by_index.values()
-            ids_by_index[index] = base_id if is_base_id_free else _compute_geometry_id(group[0])
+            new_id = _choose_new_id(base_id, group[0], known_shapes)
+            is_free = new_id not in ids_by_index.values()
+            ids_by_index[index] = new_id if is_free else _compute_geometry_id(group[0])
         records_by_id[ids_by_index[index]] = group
 
     shapes_by_id = known_shapes | {id_: group[0].shape for id_, group in records_by_id.items()}
     for record in records:
         if record.is_annulled:
             closest_id = _find_closest_id(record.shape, shapes_by_id, CORRECTED_BOUNDARY_RATIO)
-            records_by_id.setdefault(closest_id or base_id, []).append(record)
+            parcel_id = closest_id or _choose_new_id(base_id, record, shapes_by_id)
+            records_by_id.setdefault(parcel_id, []).append(record)
+            if record.has_boundary:
+                shapes_by_id.setdefault(parcel_id, record.shape)
     return records_by_id
 
 

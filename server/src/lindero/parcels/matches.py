@@ -12,6 +12,9 @@ from lindero.sources.record_set import RecordSet
 from lindero.sources.records import RegistryRecord
 from lindero.sources.types import ParcelStatus
 
+# The annulled copy of a boundary can end just short of a point that the original contains.
+REDRAWING_TOLERANCE_M = 0.5
+
 
 @dataclass(frozen=True)
 class Match:
@@ -53,7 +56,8 @@ class IdentifiedParcel:
 
 def select_records_at(record_set: RecordSet, point: UtmPoint) -> list[RegistryRecord]:
     """Return the records that contain `point`, and all others that may be the same parcels."""
-    groups = group_by_base_id(record_set.list_related_records(Bounds.from_center(point, 0)))
+    bounds = Bounds.from_center(point, REDRAWING_TOLERANCE_M)
+    groups = group_by_base_id(record_set.list_related_records(bounds))
     return [
         record
         for group in groups.values()

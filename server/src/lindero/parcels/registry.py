@@ -182,8 +182,8 @@ class Registry:
     async def _search_hint_then_scan(self, designation: str) -> RecordSet:
         hint_bounds = Bounds.from_center(decode_designation(designation), HINT_SEARCH_RADIUS_M)
         record_set = await self.search_designation(designation, hint_bounds, Traffic.LOOKUP)
-        # An annulment found elsewhere does not confirm the hint, so other layers may have more.
-        if record_set.find_indexes(hint_bounds):
+        # An annulled record does not confirm the hint: the parcel in force can lie elsewhere.
+        if any(not record.is_annulled for record in record_set.list_records()):
             return record_set
         return await self.search_designation(designation, None, Traffic.SCAN)
 

@@ -8,6 +8,7 @@ from typing import Literal
 import httpx
 from pydantic import BaseModel, ConfigDict, PositiveInt
 from pydantic.alias_generators import to_camel
+from shapely.geometry.base import BaseGeometry
 
 from lindero.errors import SourceUnavailableError
 from lindero.geometry.country import COUNTRY_BOUNDS
@@ -58,16 +59,19 @@ class _Page(_EsriModel):
     exceeded_transfer_limit: bool = False
 
 
+def _build_shape(feature: _Feature) -> BaseGeometry:
+    rings = feature.geometry.rings if feature.geometry else []
+    return assemble_rings([[(xy[0], xy[1]) for xy in ring] for ring in rings])
+
+
 def _build_records(page: _Page, name_field: str | None) -> list[ZoneRecord]:
-    records = [
+    return [
         ZoneRecord(
             name=parse_text(feature.attributes.get(name_field)) if name_field else None,
-            shape=assemble_rings([[(xy[0], xy[1]) for xy in r] for r in feature.geometry.rings]),
+            shape=_build_shape(feature),
         )
         for feature in page.features
-        if feature.geometry
     ]
-    return [record for record in records if not record.shape.is_empty]
 
 
 class ZoneLayerClient:

@@ -9,7 +9,7 @@ from pydantic import BaseModel
 from shapely.geometry.base import BaseGeometry
 
 from lindero.geometry.bounds import Bounds, PolygonCoordinates, UtmPoint
-from lindero.geometry.shapes import build_shape, drop_degenerate_rings
+from lindero.geometry.shapes import build_shape, normalize_rings
 from lindero.sources.types import LegalLayer, ParcelStatus
 
 
@@ -51,7 +51,7 @@ class RegistryRecord(BaseModel):
     @cached_property
     def polygons(self) -> list[PolygonCoordinates]:
         """The published rings that enclose an area."""
-        return drop_degenerate_rings(self.published_polygons)
+        return normalize_rings(self.published_polygons)
 
     @cached_property
     def shape(self) -> BaseGeometry:
@@ -71,4 +71,5 @@ class RegistryRecord(BaseModel):
 @dataclass(frozen=True)
 class ZoneRecord:
     name: str | None
+    # Empty when the feature has no usable geometry.
     shape: BaseGeometry

@@ -1,7 +1,7 @@
 """Client of the Registry's GeoServer WFS. A search is one request per layer, in parallel."""
 
 import asyncio
-from collections.abc import Sequence
+from collections.abc import Awaitable, Iterable
 
 import httpx
 
@@ -24,11 +24,6 @@ def _build_bounds_filter(layer: RegistryLayer, bounds: Bounds) -> str:
     return f"BBOX({layer.geometry_attribute},{ordinates})"
 
 
-def _build_area_filter(layer: RegistryLayer, bounds: Bounds) -> str:
-    margin_m = ANNULMENT_MARGIN_M if layer.status is ParcelStatus.ANNULLED else 0
-    return _build_bounds_filter(layer, bounds.expand(margin_m))
-
-
 def _build_designation_filter(layer: RegistryLayer, designation: str, bounds: Bounds | None) -> str:
     literal = designation.replace("'", "''")
     condition = f"{layer.attributes.designation} = '{literal}'"
@@ -48,27 +43,42 @@ class RegistryClient:
 
     async def search_area(self, bounds: Bounds) -> RecordSet:
         layers = self._settings.registry_layers
-        return await self._search([(layer, _build_area_filter(layer, bounds)) for layer in layers])
+        return await self._search(self._fetch_area(layer, bounds) for layer in layers)
 
     async def search_designation(self, designation: str, bounds: Bounds | None) -> RecordSet:
         """Without `bounds` the Registry scans every row, which takes about 11 s."""
         return await self._search(
-            [
-                (layer, _build_designation_filter(layer, designation, bounds))
-                for layer in self._settings.registry_layers
-                if layer.attributes.designation
-            ]
+            self._fetch_layer(layer, _build_designation_filter(layer, designation, bounds))
+            for layer in self._settings.registry_layers
+            if layer.attributes.designation
         )
 
-    async def _search(self, filters: Sequence[tuple[RegistryLayer, str]]) -> RecordSet:
+    async def _search(self, requests: Iterable[Awaitable[LayerResponse]]) -> RecordSet:
         fetched_at = get_now()
-        responses = await gather_or_cancel(self._fetch_layer(*entry) for entry in filters)
+        responses = await gather_or_cancel(requests)
         return await asyncio.to_thread(
             RecordSet.from_records,
             [record for response in responses for record in response.records],
             fetched_at,
-            is_complete=all(response.is_complete for response in responses),
+            is_complete=all(r.is_complete and not r.may_be_capped for r in responses),
         )
+
+    async def _fetch_area(self, layer: RegistryLayer, bounds: Bounds) -> LayerResponse:
+        if layer.status is ParcelStatus.ANNULLED:
+            bounds = bounds.expand(ANNULMENT_MARGIN_M)
+        response = await self._fetch_layer(layer, _build_bounds_filter(layer, bounds))
+        if not (response.is_complete and response.may_be_capped):
+            return response
+
+        # Nothing was cut if each half holds fewer records than the whole, and none that is new.
+        # The halves run in series to keep a search at one open request per layer.
+        documents = {record.model_dump_json() for record in response.records}
+        for half_bounds in bounds.bisect():
+            half = await self._fetch_layer(layer, _build_bounds_filter(layer, half_bounds))
+            has_new_record = any(r.model_dump_json() not in documents for r in half.records)
+            if has_new_record or not half.is_complete or len(half.records) >= len(response.records):
+                return response
+        return response._replace(may_be_capped=False)
 
     async def _fetch_layer(self, layer: RegistryLayer, cql_filter: str) -> LayerResponse:
         max_count = self._settings.registry_max_feature_count

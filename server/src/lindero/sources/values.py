@@ -7,8 +7,15 @@ from typing import Annotated
 
 from pydantic import Field
 
-# Two ordinates, and z or m, which are dropped. No UTM ordinate exceeds 10,000 km.
-SourcePosition = Annotated[list[Annotated[float, Field(ge=-1e7, le=1e7)]], Field(min_length=2)]
+# No UTM ordinate exceeds 10,000 km.
+_Ordinate = Annotated[float, Field(ge=-1e7, le=1e7)]
+# The z and m ordinates are dropped, so they can hold anything, null included.
+SourcePosition = Annotated[
+    tuple[_Ordinate, _Ordinate]
+    | tuple[_Ordinate, _Ordinate, object]
+    | tuple[_Ordinate, _Ordinate, object, object],
+    Field(union_mode="left_to_right"),
+]
 
 # Database placeholders such as 30/12/1899 and 01/01/1900 precede the first land registry law.
 MIN_YEAR = 1911

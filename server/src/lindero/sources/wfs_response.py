@@ -20,6 +20,9 @@ from lindero.sources.values import (
     parse_text,
 )
 
+# Administrators set a feature limit to a round number.
+SERVER_LIMIT_MULTIPLE = 50
+
 _PARSER_BY_FIELD: dict[str, Callable[[object], Any]] = {
     "designation": parse_designation,
     "official_area_m2": parse_area,
@@ -65,6 +68,8 @@ class _FeatureCollection(BaseModel):
 class LayerResponse(NamedTuple):
     records: list[RegistryRecord]
     is_complete: bool
+    # Whether a lower limit of the server's own may have cut a response that looks complete.
+    may_be_capped: bool = False
 
 
 def _list_polygons(feature: _Feature) -> list[PolygonCoordinates]:
@@ -104,6 +109,11 @@ def parse_layer_response(body: bytearray, layer: RegistryLayer, max_count: int) 
     records = [_build_record(feature, layer, attribute_by_field) for feature in collection.features]
 
     # Truncation is silent. A full page reveals it, and so does a total when one is reported.
-    totals = (collection.number_matched, collection.total_features)
-    has_larger_total = any(isinstance(total, int) and total > len(records) for total in totals)
-    return LayerResponse(records, is_complete=len(records) < max_count and not has_larger_total)
+    reported_totals = (collection.number_matched, collection.total_features)
+    totals = [total for total in reported_totals if isinstance(total, int)]
+    count = len(records)
+    return LayerResponse(
+        records,
+        is_complete=count < max_count and all(total <= count for total in totals),
+        may_be_capped=not totals and count > 0 and count % SERVER_LIMIT_MULTIPLE == 0,
+    )

@@ -6,6 +6,7 @@ from datetime import timedelta
 from itertools import islice
 from typing import Any
 
+import shapely
 import structlog
 from shapely.errors import GEOSException
 from sqlalchemy import delete, select, update
@@ -33,6 +34,7 @@ RETRY_INTERVAL = timedelta(minutes=15)
 # the copies from one command that runs with incomplete settings.
 ABANDONED_LAYER_AGE = timedelta(days=7)
 INSERT_BATCH_SIZE = 2000
+MAX_LOST_AREA_M2 = 0.5
 
 logger = structlog.get_logger()
 
@@ -72,6 +74,25 @@ async def replace_layer(database: Database, key: str, records: Sequence[ZoneReco
         await publish_event(session, EventType.ZONES_CHANGED)
 
 
+async def _check_missing_shapes(
+    database: Database, key: str, records: Sequence[ZoneRecord]
+) -> None:
+    """Raise if a stored zone comes back without geometry, because its land would read as safe.
+
+    Areas are compared because several features can share a name, or have none.
+    """
+    for name in {record.name for record in records if record.shape.is_empty}:
+        async with database.autocommit() as session:
+            wkb_pieces = await session.scalars(
+                select(ZonePiece.wkb).where(ZonePiece.layer_key == key, ZonePiece.zone_name == name)
+            )
+        stored_area_m2 = sum(shapely.from_wkb(wkb).area for wkb in wkb_pieces)
+        new_area_m2 = sum(record.shape.area for record in records if record.name == name)
+        if stored_area_m2 - new_area_m2 > MAX_LOST_AREA_M2:
+            raise SourceUnavailableError(f"stored zone name={name!r} has lost its geometry")
+        logger.warning("zone_without_geometry_skipped", zone_name=name)
+
+
 async def _schedule_retry(database: Database, key: str) -> None:
     state = {"next_refresh_at": get_now() + RETRY_INTERVAL}
     async with database.autocommit() as session:
@@ -91,6 +112,7 @@ async def _sync_layers(database: Database, settings: SourceSettings, keys: Seque
             log = logger.bind(zone_type=layer.zone_type, layer_path=layer.url.path)
             try:
                 records = await ZoneLayerClient(http_client, settings, layer).download_zones()
+                await _check_missing_shapes(database, key, records)
                 await replace_layer(database, key, records)
             except (SourceTimeoutError, SourceUnavailableError, GEOSException) as error:
                 log.error("zone_layer_sync_failed", error=str(error))
