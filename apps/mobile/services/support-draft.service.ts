@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import type { FileLocation } from '@/types/services';
 import type { UploadFile } from '@/types/upload';
@@ -14,10 +14,10 @@ export interface SupportDraft {
 }
 
 // The record holds no URI, because iOS moves the app's container on every update.
-const draftRecordSchema = z.object({
-  schemaVersion: z.literal(1),
-  message: z.string(),
-  attachments: z.array(z.object({ name: z.string(), type: z.string() })),
+const draftRecordSchema = v.object({
+  schemaVersion: v.literal(1),
+  message: v.string(),
+  attachments: v.array(v.object({ name: v.string(), type: v.string() })),
 });
 
 function getDraftKey(userId: string): string {
@@ -31,7 +31,7 @@ function getAttachmentLocation(userId: string, name: string): FileLocation {
 export async function readDraft(userId: string): Promise<SupportDraft | null> {
   const json = await AsyncStorage.getItem(getDraftKey(userId));
   if (json === null) return null;
-  const record = draftRecordSchema.parse(JSON.parse(json));
+  const record = v.parse(draftRecordSchema, JSON.parse(json));
   const attachments: UploadFile[] = [];
   for (const { name, type } of record.attachments) {
     const uri = await getServices().files.getUri(getAttachmentLocation(userId, name));
@@ -41,7 +41,7 @@ export async function readDraft(userId: string): Promise<SupportDraft | null> {
 }
 
 export function writeDraft(userId: string, { message, attachments }: SupportDraft): Promise<void> {
-  const record: z.infer<typeof draftRecordSchema> = {
+  const record: v.InferOutput<typeof draftRecordSchema> = {
     schemaVersion: 1,
     message,
     attachments: attachments.map(({ name, type }) => ({ name, type })),

@@ -1,5 +1,5 @@
 /** Keeps the portal login in secure storage, and nowhere else. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getServices } from '@/services/registry';
 import type { JurisdictionConnection } from '@/types/jurisdiction';
@@ -13,13 +13,13 @@ export interface StoredLogin {
   password: string | null;
 }
 
-const storedLoginSchema: z.ZodType<StoredLogin> = z.object({
-  connection: z.object({
-    username: z.string(),
-    status: z.enum(['connected', 'rejected', 'expired']),
-    lastCheckedAt: z.iso.datetime(),
+const storedLoginSchema: v.GenericSchema<unknown, StoredLogin> = v.object({
+  connection: v.object({
+    username: v.string(),
+    status: v.picklist(['connected', 'rejected', 'expired']),
+    lastCheckedAt: v.pipe(v.string(), v.isoTimestamp()),
   }),
-  password: z.string().nullable(),
+  password: v.nullable(v.string()),
 });
 
 let lastOperation: Promise<unknown> = Promise.resolve();
@@ -38,7 +38,7 @@ function getLoginKey(userId: string): string {
 export function readLogin(userId: string): Promise<StoredLogin | null> {
   return enqueue(async () => {
     const json = await getServices().secureStorage.getItem(getLoginKey(userId));
-    return json === null ? null : storedLoginSchema.parse(JSON.parse(json));
+    return json === null ? null : v.parse(storedLoginSchema, JSON.parse(json));
   });
 }
 

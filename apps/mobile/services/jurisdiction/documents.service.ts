@@ -1,5 +1,5 @@
 /** Jurisdiction documents on the device: previews in the cache, and the user's downloads. */
-import { z } from 'zod';
+import * as v from 'valibot';
 
 import { getServices } from '@/services/registry';
 import { getUserDirectory } from '@/services/user-data';
@@ -11,15 +11,15 @@ import { PortalError } from './errors';
 
 const RECORD_VERSION = 1;
 
-const recordSchema = z.object({
-  version: z.literal(RECORD_VERSION),
-  download: z.object({
-    documentRef: z.string(),
-    designation: z.string(),
-    kind: z.enum(['title', 'plan']),
-    title: z.string(),
-    issuedDate: z.iso.date().nullable(),
-    downloadedAt: z.iso.datetime(),
+const recordSchema = v.object({
+  version: v.literal(RECORD_VERSION),
+  download: v.object({
+    documentRef: v.string(),
+    designation: v.string(),
+    kind: v.picklist(['title', 'plan']),
+    title: v.string(),
+    issuedDate: v.nullable(v.pipe(v.string(), v.isoDate())),
+    downloadedAt: v.pipe(v.string(), v.isoTimestamp()),
   }),
 });
 
@@ -102,7 +102,7 @@ async function readRecord(userId: string, name: string): Promise<DownloadedDocum
     const json = await getServices().files.readText(
       getLocation('documents', userId, 'records', name),
     );
-    return [recordSchema.parse(JSON.parse(json ?? '')).download];
+    return [v.parse(recordSchema, JSON.parse(json ?? '')).download];
   } catch (error) {
     console.warn(`Skipping unreadable download record name=${name}`, error);
     return [];

@@ -1,5 +1,7 @@
 /** The portal's protocol. It is assumed, not published: docs/jurisdiction.md describes it. */
-import { z } from 'zod';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import * as v from 'valibot';
 
 import type { JurisdictionDocument, PortalCredentials } from '@/types/jurisdiction';
 
@@ -9,16 +11,21 @@ import { fetchPortalFile, type PortalResponse, postToPortal } from './portal.cli
 const MAX_DOCUMENT_BYTES = 40 * 2 ** 20;
 const MAX_FILE_COUNT = 60;
 
-const loginSchema = z.object({ token: z.string().min(1) });
-const searchSchema = z.array(
-  z.object({
-    id: z.string().regex(/^[\w-]{1,100}$/),
-    type: z.enum(['title', 'plan']),
-    name: z.string().trim().min(1),
-    issuedOn: z.iso.date().nullish(),
+const calendarDateSchema = v.pipe(
+  v.string(),
+  v.isoDate(),
+  v.check((text) => isValid(parseISO(text))),
+);
+const loginSchema = v.object({ token: v.pipe(v.string(), v.nonEmpty()) });
+const searchSchema = v.array(
+  v.object({
+    id: v.pipe(v.string(), v.regex(/^[\w-]{1,100}$/)),
+    type: v.picklist(['title', 'plan']),
+    name: v.pipe(v.string(), v.trim(), v.nonEmpty()),
+    issuedOn: v.nullish(calendarDateSchema),
   }),
 );
-const detailsSchema = z.array(z.object({ url: z.string() })).min(1);
+const detailsSchema = v.pipe(v.array(v.object({ url: v.string() })), v.nonEmpty());
 
 function assertSuccess({ status }: PortalResponse): void {
   if (status === 200) return;
@@ -29,10 +36,10 @@ function assertSuccess({ status }: PortalResponse): void {
   throw new PortalError(isTemporary ? 'unreachable' : 'invalid_response', message);
 }
 
-function parseBody<Body>(response: PortalResponse, schema: z.ZodType<Body>): Body {
+function parseBody<Body>(response: PortalResponse, schema: v.GenericSchema<unknown, Body>): Body {
   assertSuccess(response);
   try {
-    return schema.parse(JSON.parse(new TextDecoder().decode(response.bytes)));
+    return v.parse(schema, JSON.parse(new TextDecoder().decode(response.bytes)));
   } catch {
     throw new PortalError('invalid_response', 'portal response does not match the protocol');
   }

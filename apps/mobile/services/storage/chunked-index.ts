@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { computeHash } from '@/utils/hash';
 
@@ -8,10 +8,12 @@ import type { UserStorage } from './user-storage';
 // Part of the stored format: it determines the chunk of each id.
 const CHUNK_COUNT = 32;
 
-const chunkSchema = z.record(z.string(), z.unknown());
+const chunkSchema = v.custom<Chunk>(
+  (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+);
 
 /** Records by id, unvalidated, so that a write preserves the ones that this release cannot read. */
-type Chunk = z.infer<typeof chunkSchema>;
+type Chunk = Record<string, unknown>;
 
 export type IndexListener<Entry> = (entries: Entry[], unreadableCount: number) => void;
 
@@ -30,7 +32,7 @@ export class ChunkedIndex<Entry> {
   constructor(
     private readonly storage: UserStorage,
     private readonly name: string,
-    private readonly schema: z.ZodMiniType<Entry>,
+    private readonly schema: v.GenericSchema<unknown, Entry>,
     private readonly onChange?: IndexListener<Entry>,
   ) {}
 
@@ -83,7 +85,8 @@ export class ChunkedIndex<Entry> {
   private async readChunk(key: string): Promise<Chunk> {
     const text = await this.storage.getItem(key);
     if (text === null) return {};
-    return chunkSchema.safeParse(parseJson(text)).data ?? { [getUnreadableChunkId(key)]: text };
+    const chunk = parseJson(text);
+    return v.is(chunkSchema, chunk) ? chunk : { [getUnreadableChunkId(key)]: text };
   }
 
   private writeChunk(key: string, chunk: Chunk): Promise<void> {

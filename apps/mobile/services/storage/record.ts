@@ -1,8 +1,8 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 const SCHEMA_VERSION = 1;
 
-const recordSchema = z.object({ version: z.literal(SCHEMA_VERSION), data: z.unknown() });
+const recordSchema = v.object({ version: v.literal(SCHEMA_VERSION), data: v.unknown() });
 
 /** Returns undefined when `text` is not JSON. */
 export function parseJson(text: string): unknown {
@@ -18,15 +18,22 @@ export function createRecord<Data>(data: Data): { version: number; data: Data } 
 }
 
 /** Returns the record's data, or null when the record is corrupt or has an unknown version. */
-export function readRecord<Data>(record: unknown, schema: z.ZodMiniType<Data>): Data | null {
-  const envelope = recordSchema.safeParse(record);
-  return envelope.success ? (schema.safeParse(envelope.data.data).data ?? null) : null;
+export function readRecord<Data>(
+  record: unknown,
+  schema: v.GenericSchema<unknown, Data>,
+): Data | null {
+  if (!v.is(recordSchema, record)) return null;
+  const result = v.safeParse(schema, record.data);
+  return result.success ? result.output : null;
 }
 
 export function serializeRecord(data: unknown): string {
   return JSON.stringify(createRecord(data));
 }
 
-export function parseRecord<Data>(text: string | null, schema: z.ZodMiniType<Data>): Data | null {
+export function parseRecord<Data>(
+  text: string | null,
+  schema: v.GenericSchema<unknown, Data>,
+): Data | null {
   return text === null ? null : readRecord(parseJson(text), schema);
 }

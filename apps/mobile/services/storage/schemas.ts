@@ -2,141 +2,141 @@
  * The stored formats. Every later release must read them: give a new field a default, or add a
  * version that converts the previous one. `satisfies` fails when an API type gains a field.
  */
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { Parcel, Risk, Surroundings } from '@/types/api';
 import type { HistoryEntry, ParcelSummary, SavedEntry, Snapshot } from '@/types/snapshot';
 
-const nullableText = z.nullable(z.string());
-const timestamp = z.iso.datetime({ offset: true });
-const polygon = z.array(z.array(z.tuple([z.number(), z.number()])));
-const zoneType = z.enum(['protected', 'buffer', 'flood']);
-const latLonFields = { lat: z.number(), lon: z.number() };
-const totalFields = { zoneType, affectedM2: z.number(), affectedPct: z.number() };
+const nullableText = v.nullable(v.string());
+const timestamp = v.pipe(v.string(), v.isoTimestamp());
+const polygon = v.array(v.array(v.tuple([v.number(), v.number()])));
+const zoneType = v.picklist(['protected', 'buffer', 'flood']);
+const latLonFields = { lat: v.number(), lon: v.number() };
+const totalFields = { zoneType, affectedM2: v.number(), affectedPct: v.number() };
 
 const identityFields = {
-  id: z.string(),
-  status: z.enum(['approved', 'historical', 'annulled']),
+  id: v.string(),
+  status: v.picklist(['approved', 'historical', 'annulled']),
   designation: nullableText,
   parcelNumber: nullableText,
   districtCode: nullableText,
   caseNumber: nullableText,
   municipality: nullableText,
   province: nullableText,
-  officialAreaM2: z.nullable(z.number()),
-  computedAreaM2: z.number(),
+  officialAreaM2: v.nullable(v.number()),
+  computedAreaM2: v.number(),
 };
 
-const parcelSchema = z.object({
+const parcelSchema = v.object({
   ...identityFields,
   operationType: nullableText,
-  polygon: z.discriminatedUnion('type', [
-    z.object({ type: z.literal('Polygon'), coordinates: polygon }),
-    z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(polygon) }),
+  polygon: v.variant('type', [
+    v.object({ type: v.literal('Polygon'), coordinates: polygon }),
+    v.object({ type: v.literal('MultiPolygon'), coordinates: v.array(polygon) }),
   ]),
-  rings: z.array(
-    z.object({
-      partIndex: z.number(),
-      isHole: z.boolean(),
-      vertices: z.array(
-        z.object({
-          number: z.number(),
-          easting: z.number(),
-          northing: z.number(),
+  rings: v.array(
+    v.object({
+      partIndex: v.number(),
+      isHole: v.boolean(),
+      vertices: v.array(
+        v.object({
+          number: v.number(),
+          easting: v.number(),
+          northing: v.number(),
           ...latLonFields,
         }),
       ),
     }),
   ),
-  sides: z.array(
-    z.object({
-      from: z.number(),
-      to: z.number(),
-      lengthM: z.number(),
-      gridLengthM: z.number(),
-      bearingDeg: z.number(),
+  sides: v.array(
+    v.object({
+      from: v.number(),
+      to: v.number(),
+      lengthM: v.number(),
+      gridLengthM: v.number(),
+      bearingDeg: v.number(),
     }),
   ),
-  interiorPoint: z.object(latLonFields),
+  interiorPoint: v.object(latLonFields),
   section: nullableText,
   locality: nullableText,
   references: nullableText,
   registrationDate: nullableText,
   operationDate: nullableText,
-  legalLayer: z.enum(['law_108_05', 'law_1542']),
+  legalLayer: v.picklist(['law_108_05', 'law_1542']),
   directorate: nullableText,
-  isDirectorateDerived: z.boolean(),
+  isDirectorateDerived: v.boolean(),
   titleRegistryOffice: nullableText,
   fetchedAt: timestamp,
-}) satisfies z.ZodMiniType<Parcel>;
+}) satisfies v.GenericSchema<unknown, Parcel>;
 
-const riskSchema = z.object({
-  overlaps: z.array(z.object({ ...totalFields, zoneName: nullableText })),
-  totals: z.array(z.object(totalFields)),
-  checkedZoneTypes: z.array(zoneType),
+const riskSchema = v.object({
+  overlaps: v.array(v.object({ ...totalFields, zoneName: nullableText })),
+  totals: v.array(v.object(totalFields)),
+  checkedZoneTypes: v.array(zoneType),
   zoneDataUpdatedAt: timestamp,
   computedAt: timestamp,
-}) satisfies z.ZodMiniType<Risk>;
+}) satisfies v.GenericSchema<unknown, Risk>;
 
-export const snapshotSchema = z.object({
+export const snapshotSchema = v.object({
   parcel: parcelSchema,
-  risk: z.nullable(riskSchema),
-  otherMatches: z.array(z.object(identityFields)),
-  isGone: z.boolean(),
-}) satisfies z.ZodMiniType<Snapshot>;
+  risk: v.nullable(riskSchema),
+  otherMatches: v.array(v.object(identityFields)),
+  isGone: v.boolean(),
+}) satisfies v.GenericSchema<unknown, Snapshot>;
 
-const summarySchema = z.object({
+const summarySchema = v.object({
   ...identityFields,
-  isGone: z.boolean(),
-  hasOtherMatches: z.boolean(),
-  risk: z.nullable(z.pick(riskSchema, { totals: true, checkedZoneTypes: true })),
-  thumbnailPath: z.string(),
-}) satisfies z.ZodMiniType<ParcelSummary>;
+  isGone: v.boolean(),
+  hasOtherMatches: v.boolean(),
+  risk: v.nullable(v.pick(riskSchema, ['totals', 'checkedZoneTypes'])),
+  thumbnailPath: v.string(),
+}) satisfies v.GenericSchema<unknown, ParcelSummary>;
 
-export const historyEntrySchema = z.object({
+export const historyEntrySchema = v.object({
   parcel: summarySchema,
   lookedUpAt: timestamp,
-}) satisfies z.ZodMiniType<HistoryEntry>;
+}) satisfies v.GenericSchema<unknown, HistoryEntry>;
 
-export const savedEntrySchema = z.object({
+export const savedEntrySchema = v.object({
   parcel: summarySchema,
-  label: z.string(),
-  note: z.string(),
+  label: v.string(),
+  note: v.string(),
   savedAt: timestamp,
-  polygons: z.array(polygon),
-  interiorPoint: z.object(latLonFields),
-}) satisfies z.ZodMiniType<SavedEntry>;
+  polygons: v.array(polygon),
+  interiorPoint: v.object(latLonFields),
+}) satisfies v.GenericSchema<unknown, SavedEntry>;
 
-const surroundingsSchema = z.object({
-  bounds: z.object({
-    minEasting: z.number(),
-    minNorthing: z.number(),
-    maxEasting: z.number(),
-    maxNorthing: z.number(),
+const surroundingsSchema = v.object({
+  bounds: v.object({
+    minEasting: v.number(),
+    minNorthing: v.number(),
+    maxEasting: v.number(),
+    maxNorthing: v.number(),
   }),
-  neighbors: z.array(polygon),
-  hasAllNeighbors: z.boolean(),
-  zones: z.array(z.object({ zoneType, zoneName: nullableText, polygons: z.array(polygon) })),
-  checkedZoneTypes: z.array(zoneType),
+  neighbors: v.array(polygon),
+  hasAllNeighbors: v.boolean(),
+  zones: v.array(v.object({ zoneType, zoneName: nullableText, polygons: v.array(polygon) })),
+  checkedZoneTypes: v.array(zoneType),
   fetchedAt: timestamp,
-}) satisfies z.ZodMiniType<Surroundings>;
+}) satisfies v.GenericSchema<unknown, Surroundings>;
 
-export const surroundingsFileSchema = z.object({
-  fingerprint: z.number(),
+export const surroundingsFileSchema = v.object({
+  fingerprint: v.number(),
   surroundings: surroundingsSchema,
 });
 
-export const cacheEntrySchema = z.object({
+export const cacheEntrySchema = v.object({
   /** Length of the serialized snapshot. */
-  size: z.number(),
+  size: v.number(),
   storedAt: timestamp,
-  otherMatchIds: z.array(z.string()),
+  otherMatchIds: v.array(v.string()),
 });
 
-export type CacheEntry = z.infer<typeof cacheEntrySchema>;
+export type CacheEntry = v.InferOutput<typeof cacheEntrySchema>;
 
-export const journalSchema = z.object({
-  parcelId: z.string(),
+export const journalSchema = v.object({
+  parcelId: v.string(),
   /** Null when the write is a refresh, which adds no History entry. */
-  lookedUpAt: z.nullable(timestamp),
+  lookedUpAt: v.nullable(timestamp),
 });
