@@ -39,6 +39,15 @@ it('starts with the last known account when the API is unreachable', async () =>
   });
 });
 
+it('opens a session stored in format version 1', async () => {
+  const { secureStorage } = await startSession({ account: null });
+  const account = createAccount();
+  await secureStorage.setItem('session', '{"token":"stored-token","userId":"user-1"}');
+  await AsyncStorage.setItem('user/user-1/account', JSON.stringify({ schemaVersion: 1, account }));
+  await restartApp();
+  expect(getSession()).toMatchObject({ status: 'signedIn', token: 'stored-token', account });
+});
+
 it('is offline from a failed request until the next response', async () => {
   await startSession();
   await getSession().refreshAccount();
