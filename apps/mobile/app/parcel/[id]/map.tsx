@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { SnapshotPlaceholder } from '@/components/detail/SnapshotPlaceholder';
 import { ParcelMap } from '@/components/map/ParcelMap';
-import { Screen, ScreenHeader } from '@/components/ui';
+import { ZoneLegend } from '@/components/map/ZoneLegend';
+import { Footer, Screen, ScreenHeader } from '@/components/ui';
 import { useParcelSnapshot } from '@/hooks/useParcelSnapshot';
 import { getParcelTitle } from '@/utils/parcel';
 
@@ -18,7 +19,15 @@ export default function ParcelMapScreen(): ReactElement {
 
   const { parcel } = state.snapshot;
   return (
-    <Screen isScrollable={false} header={<ScreenHeader title={getParcelTitle(parcel, t)} />}>
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title={getParcelTitle(parcel, t)} />}
+      footer={
+        <Footer>
+          <ZoneLegend checkedZoneTypes={state.surroundings?.checkedZoneTypes ?? []} />
+        </Footer>
+      }
+    >
       <ParcelMap
         parcel={parcel}
         surroundings={state.surroundings}
