@@ -4,6 +4,7 @@ import { listRingPositions } from '@/utils/diagram';
 
 import { expect, expectAccessible, SAMPLES, test } from '../support';
 import { getMaxDeviationM, listLayerRings, openExport, readExport } from '../support/exports';
+import { addParcel, openList } from '../support/lists';
 
 /** Presses a button that shares, which in the browser is a download, and returns the file's path. */
 async function download(page, buttonName) {
@@ -91,4 +92,30 @@ test('Export passes the accessibility check', async ({ page, t }) => {
   await openWithSurroundings(page, t, SAMPLES.annulled);
   await expect(page.getByText('1 / 3')).toBeVisible();
   await expectAccessible(page);
+});
+
+test.describe('all saved parcels', () => {
+  const savedSamples = [SAMPLES.protected, SAMPLES.hole];
+
+  test.beforeEach(async ({ page, t }) => {
+    for (const sample of savedSamples) await addParcel(page, t, sample, { isSaved: true });
+    await openList(page, t, 'saved');
+    await page.getByRole('button', { name: 'More options', exact: true }).click();
+  });
+
+  test('the DXF has every ring', async ({ page }) => {
+    const dxf = await readExport(await download(page, /Export saved as DXF/));
+    const vertexCounts = listLayerRings(dxf, 'PARCEL').map((ring) => ring.length);
+    expect(vertexCounts.sort()).toEqual([4, 4, 5]);
+  });
+
+  test('the KML names every parcel', async ({ page }) => {
+    const layers = await readExport(await download(page, /Export saved as KML/));
+    const names = Object.values(layers)
+      .flat()
+      .map(({ name }) => name);
+    expect(names).toEqual(
+      expect.arrayContaining(savedSamples.map(({ designation }) => designation)),
+    );
+  });
 });

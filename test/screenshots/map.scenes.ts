@@ -161,3 +161,25 @@ scene('map saved parcels', async ({ app, user, page, t, capture }) => {
   await moveMap(page, SAMPLES.protected, 16);
   await capture('map-saved-markers');
 });
+
+scene('approximate point', async ({ app, user, page, t, capture }) => {
+  await app.open(user, '/search?q=18.466,-69.928');
+  await page.getByRole('button', { name: t('search.showOnMap') }).click();
+  await expect(page.getByText(t('lookup.offer.approximate.title'))).toBeVisible();
+  await waitForOutlines(page);
+  await capture('map-approximate');
+});
+
+scene('parcel inside a saved one', async ({ app, user, page, t, capture }) => {
+  await app.open(user);
+  await tapMap(page, SAMPLES.overlapping);
+  await page.getByRole('button', { name: t('parcel.status.approved') }).click();
+  await page.getByRole('button', { name: t('parcel.actions.save'), exact: true }).click();
+  await expect(page.getByText(t('parcels.saved.added'))).toBeVisible();
+  await page.goto('/');
+  await moveMap(page, SAMPLES.overlapping);
+  await waitForOutlines(page);
+  await tapMap(page, SAMPLES.overlapping);
+  await expect(page.getByText(t('lookup.offer.saved_overlap.title'))).toBeVisible();
+  await capture('map-saved-overlap');
+});

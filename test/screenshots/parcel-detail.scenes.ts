@@ -74,3 +74,45 @@ scene('parcel detail without a snapshot', async ({ app, user, page, t, sources, 
   await expect(page.getByText(t('parcel.missing.title'))).toBeVisible();
   await capture('detail-missing');
 });
+
+scene('parcel detail after a refresh', async ({ app, user, page, t, sources, capture }) => {
+  const { designation } = SAMPLES.protected;
+  await app.open(user);
+  await tapMap(page, SAMPLES.protected);
+  await page.waitForResponse('**/surroundings');
+
+  await app.disconnectApi();
+  await page.reload();
+  await expect(page.getByText(t('parcel.notices.savedCopy'))).toBeVisible();
+  await capture('detail-saved-copy');
+  app.reconnectApi();
+
+  await sources.changeParcel(designation, { areaM2: 980 });
+  await page.reload();
+  await expect(page.getByText(t('parcel.notices.changedTitle'))).toBeVisible();
+  await capture('detail-changed');
+
+  await sources.changeParcel(designation, { isRemoved: true });
+  await page.reload();
+  await expect(page.getByText(t('parcel.notices.goneTitle'))).toBeVisible();
+  await capture('detail-gone');
+});
+
+scene('render error', async ({ app, user, page, t, consoleMonitor, capture }) => {
+  consoleMonitor.allow(/TypeError/);
+  await page.route(`${API_URL}/parcels/lookup`, async (route) => {
+    const response = await route.fetch();
+    const lookup = await response.json();
+    await route.fulfill({
+      response,
+      json: { ...lookup, parcel: { ...lookup.parcel, sides: null } },
+    });
+  });
+  await app.open(user);
+  await tapMap(page, SAMPLES.protected);
+  await expect(page.getByText(t('common.crash.title'))).toBeVisible();
+  await capture('crash');
+
+  await page.getByRole('button', { name: t('common.goToMap') }).click();
+  await expect(page.getByRole('tab', { name: t('common.tabs.map') })).toBeVisible();
+});
