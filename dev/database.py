@@ -25,16 +25,29 @@ def create_database() -> None:
 @cli.command("drop")
 def drop_database() -> None:
     """Drop the database if it exists."""
-    asyncio.run(_execute("DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+    asyncio.run(_execute("DROP DATABASE IF EXISTS {name}", disconnect_clients=True))
 
 
-async def _execute(statement: str, *, skip_if_exists: bool = False) -> None:
+async def disconnect_own_clients(connection: asyncpg.Connection, database_name: str) -> None:
+    """`DROP DATABASE WITH (FORCE)` fails for an ordinary role while autovacuum is connected."""
+    await connection.execute(
+        "SELECT pg_terminate_backend(pid) FROM pg_stat_activity "
+        "WHERE datname = $1 AND usename = current_user",
+        database_name,
+    )
+
+
+async def _execute(
+    statement: str, *, skip_if_exists: bool = False, disconnect_clients: bool = False
+) -> None:
     url = DatabaseSettings().database_url.get_secret_value()
     name = unquote(urlsplit(url).path.removeprefix("/"))
     role = urlsplit(url).username or getpass.getuser()
     connection = await _connect(url, role)
     try:
         exists = await connection.fetchval("SELECT true FROM pg_database WHERE datname = $1", name)
+        if disconnect_clients:
+            await disconnect_own_clients(connection, name)
         if not (exists and skip_if_exists):
             quoted_name = await connection.fetchval("SELECT quote_ident($1)", name)
             await connection.execute(statement.format(name=quoted_name))

@@ -1,8 +1,20 @@
 import asyncio
+import os
 from contextlib import suppress
+from pathlib import Path
 
 import asyncpg
 from sqlalchemy import make_url
+
+DEFAULT_SOCKET_DIRECTORIES = ["/run/postgresql", "/var/run/postgresql", "/tmp"]
+
+
+def _find_socket_path(database_url, port):
+    """Searches where a client does, because only a superuser can ask the server."""
+    host = make_url(database_url).query.get("host") or os.environ.get("PGHOST")
+    directories = [host] if host else DEFAULT_SOCKET_DIRECTORIES
+    paths = (Path(directory, f".s.PGSQL.{port}") for directory in directories)
+    return next(path for path in paths if path.exists())
 
 
 async def _copy_stream(reader, writer):
@@ -31,8 +43,7 @@ class DatabaseProxy:
             "SELECT host(inet_server_addr()) AS host, current_setting('port')::int AS port"
         )
         if self._upstream["host"] is None:
-            directories = await connection.fetchval("SHOW unix_socket_directories")
-            self._socket_path = f"{directories.split(',')[0]}/.s.PGSQL.{self._upstream['port']}"
+            self._socket_path = _find_socket_path(self._database_url, self._upstream["port"])
         await connection.close()
         self._server = await asyncio.start_server(self._serve_client, "127.0.0.1", self._port)
         self._port = self._server.sockets[0].getsockname()[1]

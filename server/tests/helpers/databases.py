@@ -8,6 +8,8 @@ import anyio
 import asyncpg
 from sqlalchemy import func, make_url, select, text
 
+from dev.database import disconnect_own_clients
+
 SERVER_DIRECTORY = Path(__file__).parents[2]
 BASE_URL = make_url(os.environ.get("LINDERO_DATABASE_URL") or "postgresql:///lindero")
 
@@ -16,10 +18,11 @@ def build_database_url(database_name):
     return BASE_URL.set(database=database_name).render_as_string(hide_password=False)
 
 
-async def execute_admin_statement(statement):
+@asynccontextmanager
+async def connect_to_maintenance_database():
     connection = await asyncpg.connect(build_database_url("postgres"))
     try:
-        await connection.execute(statement)
+        yield connection
     finally:
         await connection.close()
 
@@ -38,12 +41,15 @@ async def run_alembic(database_url, *arguments):
 async def create_migrated_database():
     """Yields the URL of a new database, and drops the database afterwards."""
     database_name = f"lindero_test_{uuid4().hex}"
-    await execute_admin_statement(f"CREATE DATABASE {database_name}")
+    async with connect_to_maintenance_database() as connection:
+        await connection.execute(f"CREATE DATABASE {database_name}")
     try:
         await run_alembic(build_database_url(database_name), "upgrade", "head")
         yield build_database_url(database_name)
     finally:
-        await execute_admin_statement(f"DROP DATABASE {database_name} WITH (FORCE)")
+        async with connect_to_maintenance_database() as connection:
+            await disconnect_own_clients(connection, database_name)
+            await connection.execute(f"DROP DATABASE {database_name}")
 
 
 async def count_rows(database, model):
