@@ -76,7 +76,6 @@ export function SummaryCard({ parcel }: { parcel: Parcel }): ReactElement {
               <IconButton
                 icon="content-copy"
                 variant="plain"
-                color={colors.textSecondary}
                 label={t('parcel.copyDesignation')}
                 onPress={() => copyDesignation(designation)}
                 style={styles.copyButton}

@@ -4,7 +4,7 @@ import { StyleSheet, type TextInput } from 'react-native';
 
 import { Button, Card, IconButton, Notice, TextField } from '@/components/ui';
 import { getJurisdictionErrorCode } from '@/services/jurisdiction/errors';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import type {
   JurisdictionConnection,
   JurisdictionErrorCode,
@@ -95,7 +95,6 @@ export function ConnectForm({ connection, onConnect }: ConnectFormProps): ReactE
         trailing={
           <IconButton
             variant="plain"
-            color={colors.textSecondary}
             icon={isPasswordVisible ? 'visibility-off' : 'visibility'}
             label={t(`jurisdiction.connect.${isPasswordVisible ? 'hidePassword' : 'showPassword'}`)}
             onPress={() => setIsPasswordVisible(!isPasswordVisible)}

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog, IconButton, MenuSection, showToast } from '@/components/ui';
-import { colors } from '@/theme';
 import type { DownloadedDocument } from '@/types/jurisdiction';
 
 import { DocumentRow } from './DocumentRow';
@@ -36,7 +35,6 @@ export function DownloadList({ downloads, onDelete }: DownloadListProps): ReactE
               <IconButton
                 icon="delete-outline"
                 variant="plain"
-                color={colors.textSecondary}
                 label={t('jurisdiction.downloads.deleteNamed', { title: download.title })}
                 onPress={() => setPendingDeletion(download)}
               />

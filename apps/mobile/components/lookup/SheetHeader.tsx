@@ -39,7 +39,6 @@ export function SheetHeader({ title, subject, tile, onClose }: SheetHeaderProps)
         <IconButton
           icon="close"
           variant="plain"
-          color={colors.textSecondary}
           label={t('common.close')}
           onPress={onClose}
           style={styles.close}

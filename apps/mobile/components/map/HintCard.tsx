@@ -36,7 +36,6 @@ export function HintCard({
         <IconButton
           icon="close"
           variant="plain"
-          color={colors.textSecondary}
           label={t('common.close')}
           onPress={onClose}
           style={styles.close}

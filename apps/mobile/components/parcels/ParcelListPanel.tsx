@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState, IconButton, Notice, TextField } from '@/components/ui';
 import { useLocale } from '@/hooks/useLocale';
 import { useParcelsStore } from '@/stores/parcels.store';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 import type { ListName } from '@/types/snapshot';
 
 import { ParcelList } from './ParcelList';
@@ -77,7 +77,6 @@ export function ParcelListPanel({
             <IconButton
               icon="close"
               variant="plain"
-              color={colors.textSecondary}
               label={t('parcels.filter.clear')}
               onPress={() => setQuery('')}
             />

@@ -81,7 +81,6 @@ export const ParcelRow = memo(function ParcelRow({
       <IconButton
         icon="more-vert"
         variant="plain"
-        color={colors.textSecondary}
         label={t('parcels.rowOptions', { title })}
         onPress={() => isSwipingRef.current || onShowOptions(entry)}
         style={styles.options}

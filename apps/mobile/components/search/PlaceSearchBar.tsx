@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton, TextField } from '@/components/ui';
 import { useGoBack } from '@/hooks/useGoBack';
-import { colors, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 interface PlaceSearchBarProps {
   query: string;
@@ -39,7 +39,6 @@ export function PlaceSearchBar({
             <IconButton
               icon="close"
               variant="plain"
-              color={colors.textSecondary}
               label={t('search.clear')}
               onPress={() => onChangeQuery('')}
             />

@@ -6,13 +6,20 @@ import { colors, radii, shadows, sizes, tones } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
+const ICON_COLORS = {
+  outlined: colors.text,
+  floating: colors.text,
+  tinted: tones.success.text,
+  plain: colors.textSecondary,
+};
+
 interface IconButtonProps {
   icon: IconName;
   /** The accessible name. */
   label: string;
   onPress: () => void;
   /** `floating` sits on a map, and `tinted` inside a field. */
-  variant?: 'outlined' | 'floating' | 'tinted' | 'plain';
+  variant?: keyof typeof ICON_COLORS;
   color?: string;
   isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -23,7 +30,7 @@ export function IconButton({
   label,
   onPress,
   variant = 'outlined',
-  color = variant === 'tinted' ? tones.success.text : colors.text,
+  color = ICON_COLORS[variant],
   isLoading = false,
   style,
 }: IconButtonProps): ReactElement {
